@@ -1,0 +1,82 @@
+import Database from 'better-sqlite3';
+
+const WRITE_STATEMENT_PATTERN = /^\s*(WITH\b.*\b)?(INSERT|UPDATE|DELETE|REPLACE)\s/is;
+const NUMBERED_PARAMETER_PATTERN = /\?\d/;
+
+function convertValue(value) {
+  return typeof value === 'boolean' ? Number(value) : (value ?? null);
+}
+
+/** Converts expo-sqlite's parameters (an array, or `{ $name: value }`) to better-sqlite3's. */
+function convertParameters(sql, parameters = []) {
+  if (!Array.isArray(parameters)) {
+    return Object.fromEntries(
+      Object.entries(parameters).map(([name, value]) => [name.slice(1), convertValue(value)]),
+    );
+  }
+  const values = parameters.map(convertValue);
+  if (NUMBERED_PARAMETER_PATTERN.test(sql)) {
+    return Object.fromEntries(values.map((value, index) => [index + 1, value]));
+  }
+  return values;
+}
+
+/**
+ * Real SQLite behind expo-sqlite's async interface. Every `open()` reaches the same data, as the
+ * same file does after an app restart.
+ */
+export function createFakeSqlite({ filePath = ':memory:' } = {}) {
+  const database = new Database(filePath);
+  // better-sqlite3 enables foreign keys by default; expo-sqlite does not.
+  database.pragma('foreign_keys = OFF');
+  let writesUntilFailure = Infinity;
+
+  async function execute(sql, operation) {
+    if (WRITE_STATEMENT_PATTERN.test(sql)) {
+      writesUntilFailure -= 1;
+      if (writesUntilFailure === 0) {
+        writesUntilFailure = Infinity;
+        throw new Error('database or disk is full');
+      }
+    }
+    try {
+      return operation();
+    } catch (error) {
+      // The addon's error class belongs to the first test file that loaded it, so other files
+      // would not recognize it as an Error.
+      throw new Error(error.message, { cause: error });
+    }
+  }
+
+  function runStatement(sql, parameters) {
+    const result = database.prepare(sql).run(convertParameters(sql, parameters));
+    return { changes: result.changes, lastInsertRowId: result.lastInsertRowid };
+  }
+
+  function selectRows(sql, parameters) {
+    const statement = database.prepare(sql);
+    if (!statement.reader) {
+      runStatement(sql, parameters);
+      return [];
+    }
+    return Array.from(statement.all(convertParameters(sql, parameters)));
+  }
+
+  const connection = {
+    execAsync: async (sql) => {
+      await execute(sql, () => database.exec(sql));
+    },
+    runAsync: (sql, parameters) => execute(sql, () => runStatement(sql, parameters)),
+    getAllAsync: (sql, parameters) => execute(sql, () => selectRows(sql, parameters)),
+    getFirstAsync: (sql, parameters) => execute(sql, () => selectRows(sql, parameters)[0] ?? null),
+    closeAsync: async () => {},
+  };
+
+  return {
+    open: async () => connection,
+    /** Fails one INSERT, UPDATE or DELETE. `writeNumber` 1 is the next one. */
+    failAtWrite(writeNumber) {
+      writesUntilFailure = writeNumber;
+    },
+  };
+}

@@ -66,6 +66,8 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', 'dev/**', 'e2e/**', 'benchmarks/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
+    // This code runs in Node, where process.env is an ordinary object.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: APP_FILES,

@@ -1,0 +1,3 @@
+export function createElement(tagName, properties) {
+  return Object.assign(document.createElement(tagName), properties);
+}

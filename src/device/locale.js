@@ -1,0 +1,10 @@
+import { getLocales } from 'expo-localization';
+
+export const locale = {
+  getLocales: () =>
+    getLocales().map(({ languageTag, languageCode, regionCode }) => ({
+      languageTag,
+      languageCode,
+      regionCode,
+    })),
+};

@@ -1,0 +1,6 @@
+import { inventoryMigration } from './001Inventory';
+import { importsMigration } from './002Imports';
+import { projectsMigration } from './003Projects';
+
+/** Append only. A database's `user_version` is the number of migrations applied to it. */
+export const MIGRATIONS = [inventoryMigration, importsMigration, projectsMigration];

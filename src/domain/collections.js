@@ -1,0 +1,26 @@
+export function splitIntoBatches(items, batchSize) {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({ length: batchCount }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+export function sumBy(items, getNumber) {
+  return items.reduce((sum, item) => sum + getNumber(item), 0);
+}
+
+/** @returns {Map<unknown, object[]>} Groups in order of first appearance. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+/** Keeps the first item of each key. */
+export function uniqueBy(items, getKey) {
+  return [...groupBy(items, getKey).values()].map(([firstItem]) => firstItem);
+}

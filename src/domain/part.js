@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { MAX_PART_TEXT_LENGTH } from '../constants/limits';
+import { createTextSchema, httpUrlSchema, quantitySchema } from './validation';
+
+const partTextSchema = createTextSchema(MAX_PART_TEXT_LENGTH).default('');
+const optionalStringSchema = z.string().nullable().default(null);
+const optionalUrlSchema = httpUrlSchema.nullish().transform((url) => url || null);
+
+/** The fields of a part that the user controls. Omitted fields become blank. */
+export const partSchema = z
+  .object({
+    brand: partTextSchema,
+    partNumber: partTextSchema,
+    description: partTextSchema,
+    categoryId: optionalStringSchema,
+    datasheetUrl: optionalUrlSchema,
+    photoPath: optionalStringSchema,
+    minimumQuantity: quantitySchema.nullable().default(null),
+    retailerProductId: optionalStringSchema,
+    retailerUrl: optionalUrlSchema,
+    sourceCloudId: optionalStringSchema,
+  })
+  .refine((part) => part.partNumber !== '' || part.description !== '', {
+    message: 'partIdentityRequired',
+    path: ['partNumber'],
+  });
+
+export const PART_FIELDS = Object.keys(partSchema.shape);
+
+export function getPartTitle(part) {
+  return part.partNumber || part.description;
+}
+
+/** @returns {'out' | 'low' | 'ok'} */
+export function getStockLevel({ totalQuantity, minimumQuantity }) {
+  if (totalQuantity === 0) return 'out';
+  return totalQuantity < (minimumQuantity ?? 0) ? 'low' : 'ok';
+}
+
+/** The fields of `source` that `part` leaves blank. */
+export function getFieldsToFill(part, source) {
+  const isBlank = (value) => value === null || value === undefined || value === '';
+  const fields = PART_FIELDS.filter((field) => isBlank(part[field]) && !isBlank(source[field]));
+  return Object.fromEntries(fields.map((field) => [field, source[field]]));
+}

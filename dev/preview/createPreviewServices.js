@@ -4,6 +4,7 @@ import packageJson from '../../package.json';
 import { crypto } from '../../src/device/crypto';
 import { locale } from '../../src/device/locale';
 import { sqlite } from '../../src/device/sqlite';
+import { DEVELOPMENT_AFFILIATE_TAG, DEVELOPMENT_SUPPORT_CONTACT } from '../developmentConfig';
 import { createBarcodeScanner } from './barcodeScanner';
 import { createFileStore } from './fileStore';
 import { createImageProcessor } from './imageProcessor';
@@ -31,8 +32,8 @@ export async function createPreviewServices(searchParams) {
     config: {
       apiUrl: searchParams.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL,
       appVersion: packageJson.version,
-      supportContact: 'support@tinkertray.example',
-      affiliateTag: 'tinkertray-dev-20',
+      supportContact: DEVELOPMENT_SUPPORT_CONTACT,
+      affiliateTag: DEVELOPMENT_AFFILIATE_TAG,
       affiliateTagOverrides: {},
     },
     sqlite,

@@ -1,0 +1,39 @@
+const PLACEHOLDER = /^(~|-+|–|—|-na-|#?n\/a|null)$/i;
+// Shops write ="0603" so that Excel keeps the leading zero.
+const TEXT_FORMULA = /^="([^"]*)"$/;
+const INVISIBLE_CHARACTERS = /[\0\x1A\u200B\u200E\u200F\uFEFF]/g;
+
+/** Returns a cell's trimmed text, or '' for a placeholder such as "N/A". */
+export function cleanCell(rawCell) {
+  if (rawCell === '') return '';
+  const text = rawCell.replace(INVISIBLE_CHARACTERS, '').trim().replace(TEXT_FORMULA, '$1');
+  return PLACEHOLDER.test(text) ? '' : text;
+}
+
+/** Returns the non-blank cells of one column. */
+export function getColumnValues(rows, columnIndex) {
+  return rows.map((row) => row.cells[columnIndex]).filter(Boolean);
+}
+
+const toWordSequence = (text) => ` ${text.toLowerCase().replace(/[\s,;]+/g, ' ')} `;
+
+/**
+ * Joins cells with spaces, omitting a cell whose words another cell already holds. A later cell
+ * that would exceed `maxLength` is omitted too; the first never is, so validation reports it.
+ */
+export function joinDescriptionCells(cells, maxLength) {
+  const values = cells.filter(Boolean);
+  if (values.length < 2) return values[0] ?? '';
+
+  let keptValues = [];
+  for (const value of values) {
+    const words = toWordSequence(value);
+    if (toWordSequence(keptValues.join(' ')).includes(words)) continue;
+    const candidate = [
+      ...keptValues.filter((kept) => !words.includes(toWordSequence(kept))),
+      value,
+    ];
+    if (keptValues.length === 0 || candidate.join(' ').length <= maxLength) keptValues = candidate;
+  }
+  return keptValues.join(' ');
+}

@@ -1,0 +1,58 @@
+import { HEADER_KEYWORDS, HEADER_NAMES } from './headerNames';
+
+const MAX_HEADER_LENGTH = 60;
+const MAX_KEYWORD_HEADER_WORD_COUNT = 4;
+const KEYWORD_RANK = Number.MAX_SAFE_INTEGER;
+const STOP_WORDS = new Set(['d', 'de', 'del', 'des', 'du', 'la', 'of', 's']);
+// A unit, as in "Length (mm)", or Altium's first choice, as in "Manufacturer 1".
+const QUALIFIER = /\([^)]*\)|\[[^\]]*\]|\b1$/g;
+
+function splitWords(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss')
+    .replace(/#/g, ' no ')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => word !== '' && !STOP_WORDS.has(word));
+}
+
+const toKey = (text) => splitWords(text).join('');
+
+function indexNames(namesByKind) {
+  const index = new Map();
+  for (const [kind, names] of Object.entries(namesByKind)) {
+    names.forEach((name, rank) => {
+      const key = toKey(name);
+      if (!index.has(key)) index.set(key, { kind, rank });
+    });
+  }
+  return index;
+}
+
+// Built on first use, to keep some thousand names out of the app's start.
+let indexes = null;
+
+function findByKeyword(header) {
+  const words = splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  // "Drawer 3" is a data cell, and a sentence is a title.
+  if (words.length > MAX_KEYWORD_HEADER_WORD_COUNT || /\d/.test(header)) return null;
+  const kinds = words.map((word) => indexes.keywords.get(word)?.kind);
+  const kind = Object.keys(HEADER_KEYWORDS).find((candidate) => kinds.includes(candidate));
+  return kind ? { kind, rank: KEYWORD_RANK } : null;
+}
+
+/**
+ * Returns `{ kind, rank }` for a column name, or null. `kind` is a key of `HEADER_NAMES`; within
+ * a kind, the lower rank is preferred.
+ */
+export function classifyHeader(header) {
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return null;
+  indexes ??= { names: indexNames(HEADER_NAMES), keywords: indexNames(HEADER_KEYWORDS) };
+  return (
+    indexes.names.get(toKey(header)) ??
+    indexes.names.get(toKey(header.replace(QUALIFIER, ''))) ??
+    findByKeyword(header)
+  );
+}

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../text';
 import { HEADER_KEYWORDS, HEADER_NAMES } from './headerNames';
 
 const MAX_HEADER_LENGTH = 60;
@@ -5,14 +6,10 @@ const MAX_KEYWORD_HEADER_WORD_COUNT = 4;
 const KEYWORD_RANK = Number.MAX_SAFE_INTEGER;
 const STOP_WORDS = new Set(['d', 'de', 'del', 'des', 'du', 'la', 'of', 's']);
 // A unit, as in "Length (mm)", or Altium's first choice, as in "Manufacturer 1".
-const QUALIFIER = /\([^)]*\)|\[[^\]]*\]|\b1$/g;
+const QUALIFIER = /\([^)]*\)|\[[^\]]*\]|(?<=^(?:manufacturer|supplier).*)\b1$/gi;
 
 function splitWords(text) {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase()
-    .replace(/ß/g, 'ss')
+  return normalizeSearchText(text)
     .replace(/#/g, ' no ')
     .split(/[^a-z0-9]+/)
     .filter((word) => word !== '' && !STOP_WORDS.has(word));

@@ -11,6 +11,7 @@ export const MAX_ROW_COUNT = 5000;
 const CHUNK_SIZE = 8192;
 const CHUNKS_PER_BATCH = 8;
 const DELIMITERS = [',', ';', '\t', '|'];
+const SEPARATORS_ONLY = /^[,;|\s]*$/;
 const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?[,;\t ]*(?=\n)/i;
 
 function createTooManyRowsError() {
@@ -111,7 +112,7 @@ export async function readCsv(
   const text = decodedText.replace(DELIMITER_DECLARATION, '');
   const delimiter = DELIMITER_DECLARATION.exec(decodedText)?.[1] ?? detectDelimiter(text);
   const rows = await parseRows(text, delimiter, yieldControl);
-  if (rows.length === 0) {
+  if (rows.every((row) => SEPARATORS_ONLY.test(row.cells.join('')))) {
     throw new DomainError('import.emptyFile', `file of ${bytes.length} bytes has no cells`);
   }
   return { delimiter, rows, headerIndex: findHeader(rows)?.index ?? null };

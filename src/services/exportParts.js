@@ -1,0 +1,43 @@
+import { forEachExportPart } from '../database/exportRepository';
+import { DomainError } from '../domain/DomainError';
+import { appendPartRows, createPartSheets } from '../domain/xlsx/partSheets';
+import { writeWorkbook } from '../domain/xlsx/writeWorkbook';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const WORKBOOK_TYPE = {
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  uti: 'org.openxmlformats.spreadsheetml.sheet',
+};
+
+function formatLocalIsoDate(date) {
+  const numbers = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return numbers.map((number) => String(number).padStart(2, '0')).join('-');
+}
+
+async function writeCacheFile(fileStore, fileName, sheets) {
+  let file = null;
+  try {
+    file = await fileStore.createCacheFile(fileName);
+    const write = (bytes) => file.write(bytes);
+    await writeWorkbook(sheets, { write, yieldControl: yieldToEventLoop });
+    return await file.close();
+  } catch (error) {
+    await file?.discard();
+    throw new DomainError('export.writeFailed', `writing ${fileName} failed: ${error.message}`);
+  }
+}
+
+/**
+ * Writes the parts to an .xlsx file and opens the share sheet.
+ *
+ * @param {{ partIds?: string[], t: Function }} options Without `partIds`, all parts.
+ */
+export async function exportParts({ database, fileStore, shareSheet }, { partIds, t }) {
+  const sheets = createPartSheets(t);
+  await forEachExportPart(database, partIds, (part) => appendPartRows(sheets, part));
+  if (sheets[0].rows.length === 0) throw new DomainError('export.noParts', 'no part to export');
+
+  const fileName = `${t('export.fileName', { date: formatLocalIsoDate(new Date()) })}.xlsx`;
+  const uri = await writeCacheFile(fileStore, fileName, sheets);
+  await shareSheet.shareFile(uri, { ...WORKBOOK_TYPE, title: t('export.shareTitle') });
+}

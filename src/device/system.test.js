@@ -1,0 +1,21 @@
+import { waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import { deactivateKeepAwake } from 'expo-keep-awake';
+
+import { system } from './system';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: jest.fn(),
+}));
+
+test('releasing one wake lock leaves another held', async () => {
+  randomUUID.mockReturnValueOnce('first').mockReturnValueOnce('second');
+  const releaseFirstLock = system.keepScreenAwake();
+  system.keepScreenAwake();
+
+  releaseFirstLock();
+
+  await waitFor(() => expect(deactivateKeepAwake.mock.calls).toEqual([['first']]));
+});

@@ -89,9 +89,10 @@ function selectDescriptionColumns(columns, partNumberColumn, rowCount) {
   // Rows that lack the manufacturer's number keep the list's own number in their description.
   const hasUnnumberedRows =
     (partNumberColumn?.values.length ?? 0) < rowCount * MIN_NUMBERED_ROW_RATIO;
-  const ownNumber = hasUnnumberedRows
-    ? (findColumn(columns, 'partNumber') ?? findColumn(columns, 'reference'))
-    : undefined;
+  const ownNumber =
+    hasUnnumberedRows && !name && !value
+      ? (findColumn(columns, 'partNumber') ?? findColumn(columns, 'reference'))
+      : undefined;
   // A craft list often names its first column after the material: "Yarn", "Fabric", "Beads".
   const subject =
     name || value || description

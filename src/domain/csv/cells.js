@@ -1,4 +1,5 @@
-const PLACEHOLDER = /^(~|-+|–|—|-na-|#?n\/a|null)$/i;
+// Also ruled lines, and the code fence around a table copied from a chat.
+const PLACEHOLDER = /^(~|[-–—=_]+|-na-|#?n\/a|null|```\w*)$/i;
 // Shops write ="0603" so that Excel keeps the leading zero.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const INVISIBLE_CHARACTERS = /[\0\x1A\u200B\u200E\u200F\uFEFF]/g;
@@ -6,7 +7,11 @@ const INVISIBLE_CHARACTERS = /[\0\x1A\u200B\u200E\u200F\uFEFF]/g;
 /** Returns a cell's trimmed text, or '' for a placeholder such as "N/A". */
 export function cleanCell(rawCell) {
   if (rawCell === '') return '';
-  const text = rawCell.replace(INVISIBLE_CHARACTERS, '').trim().replace(TEXT_FORMULA, '$1');
+  const text = rawCell
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\u00A0/g, ' ')
+    .trim()
+    .replace(TEXT_FORMULA, '$1');
   return PLACEHOLDER.test(text) ? '' : text;
 }
 

@@ -12,7 +12,7 @@ const CHUNK_SIZE = 8192;
 const CHUNKS_PER_BATCH = 8;
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEPARATORS_ONLY = /^[,;|\s]*$/;
-const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?[,;\t ]*(?=\n)/i;
+const DELIMITER_DECLARATION = /^"?sep=([,;\t|:])"?[,;\t ]*(?=\n)/i;
 
 function createTooManyRowsError() {
   return new DomainError('import.tooManyRows', `file has more than ${MAX_ROW_COUNT} data rows`, {
@@ -45,6 +45,16 @@ function detectDelimiter(text) {
     return { delimiter, score: findHeader(rows)?.score ?? 0, cellCount: getUsualCellCount(rows) };
   });
   return candidates.sort((a, b) => b.score - a.score || b.cellCount - a.cellCount)[0].delimiter;
+}
+
+// Papa Parse reads a quote as text when a space precedes it, as in the typed row `X1, "red, 5mm"`.
+function removeSpacesBeforeQuotes(text, delimiter) {
+  if (!text.includes(`${delimiter} "`)) return text;
+  const quotedCell = new RegExp(
+    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")(?= *([${delimiter}]|$))`,
+    'gm',
+  );
+  return text.replace(quotedCell, '$1$2');
 }
 
 // A stray quote inside a quoted cell (0.1" pitch) is harmless. One that makes its cell swallow
@@ -111,7 +121,7 @@ export async function readCsv(
   const decodedText = decodeCsv(bytes, encoding);
   const text = decodedText.replace(DELIMITER_DECLARATION, '');
   const delimiter = DELIMITER_DECLARATION.exec(decodedText)?.[1] ?? detectDelimiter(text);
-  const rows = await parseRows(text, delimiter, yieldControl);
+  const rows = await parseRows(removeSpacesBeforeQuotes(text, delimiter), delimiter, yieldControl);
   if (rows.every((row) => SEPARATORS_ONLY.test(row.cells.join('')))) {
     throw new DomainError('import.emptyFile', `file of ${bytes.length} bytes has no cells`);
   }

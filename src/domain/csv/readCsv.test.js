@@ -22,6 +22,8 @@ test.each([
   ['title lines', 'Spring order, week 2, draft\nName:;Bench\n\nMPN;Qty\nR-100;5'],
   ['blank rows', '\n,\nMPN,Qty\n\n , \nR-100,5\n,\n\n'],
   ['padded cells', 'MPN , Qty\n R-100\u00A0, 5 '],
+  ['spaces before quoted cells', '"MPN", "Qty"\n"R-100", "5"'],
+  ['a code fence', '```csv\nMPN,Qty\nR-100,5\n```'],
   ['cells wrapped as text formulas', 'MPN,Qty\n="R-100",5'],
 ])('a file with %s reads like a plain one', async (_, content) => {
   const table = await readTable(content);

@@ -2,6 +2,7 @@ import { getColumnValues } from './cells';
 import { classifyHeader } from './classifyHeader';
 
 const SAMPLE_SIZE = 50;
+const MAX_FIRST_LINE_INDEX = 10;
 const MIN_NUMBERED_ROW_RATIO = 0.9;
 const DESIGNATOR =
   /^(A|B|BT|BZ|C|CN|CON|D|DS|F|FB|H|IC|J|JP|K|L|LED|LS|MH|P|Q|R|RN|RV|S|SW|T|TP|U|U\$|VR|X|Y|Z)\d{1,3}($|[\s,;]|-[A-Z]+\d+($|[\s,;]))/;
@@ -17,8 +18,12 @@ function isMostly({ values }, pattern) {
   return sample.filter((value) => pattern.test(value)).length > sample.length / 2;
 }
 
-const isLineIndex = ({ values }) =>
-  values.length > 1 && values.every((value, index) => value === String(index + 1));
+function isLineIndex({ values }) {
+  const successorCount = values.filter(
+    (value, index) => Number(value) === Number(values[index - 1]) + 1,
+  ).length;
+  return Number(values[0]) <= MAX_FIRST_LINE_INDEX && successorCount >= values.length / 2;
+}
 
 // Rows with one part number become one part, so a guessed column must not repeat a value.
 const hasPartNumbers = (column) =>
@@ -104,7 +109,8 @@ function selectDescriptionColumns(columns, partNumberColumn, rowCount) {
   const sortByIndex = (list) => list.filter(Boolean).sort((a, b) => a.index - b.index);
   return [
     ...sortByIndex([subject, name, value]),
-    ...sortByIndex([description, ownNumber, findColumn(columns, 'package'), ...attributes]),
+    ...sortByIndex([description, ownNumber]),
+    ...sortByIndex([findColumn(columns, 'package'), ...attributes]),
   ];
 }
 

@@ -45,7 +45,7 @@ test.each([
     'C7593,NE555DR,SOIC-8,Timer,5\\5,20',
     {
       partNumber: 'Manufacture Part Number',
-      description: 'Package + Description',
+      description: 'Description + Package',
       quantity: 'Order Qty.',
     },
   ],
@@ -99,7 +99,7 @@ test.each([
     'Eagle',
     'Part;Value;Device;Package;Description',
     'R10;10k;R-EU;R0603;Resistor',
-    { description: 'Value + Device + Package + Description' },
+    { description: 'Value + Description + Device + Package' },
   ],
   [
     'Part-DB',

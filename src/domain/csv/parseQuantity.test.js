@@ -22,6 +22,8 @@ describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) 
     ["1'000", 1000],
     ['1,000.00', 1000],
     ['1.000,00', 1000],
+    ['1.200E+03', 1200],
+    ['１２', 12],
     ['1,000,000', 1000000],
   ])('%s is %d', (cell, quantity) => {
     expect(parseQuantity(cell, decimalSeparator)).toEqual({ quantity });
@@ -36,7 +38,7 @@ describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) 
     ['10 20', 'quantityUnreadable'],
     ['5k', 'quantityUnreadable'],
     ['10 m', 'quantityUnreadable'],
-    ['1E3', 'quantityUnreadable'],
+    ['1.2E+03', 'quantityUnreadable'],
     ['lots', 'quantityUnreadable'],
   ])('%s is refused as %s', (cell, problem) => {
     expect(parseQuantity(cell, decimalSeparator)).toEqual({ problem });

@@ -9,7 +9,7 @@ const exportedPreviewUrl = `http://localhost:${E2E_PREVIEW_PORT}`;
 
 const exportedPreviewServer = {
   name: 'preview',
-  command: `expo export dev --platform web && expo serve dev --port ${E2E_PREVIEW_PORT}`,
+  command: `expo export dev --platform web && expo serve dev/dist --port ${E2E_PREVIEW_PORT}`,
   url: exportedPreviewUrl,
   timeout: 600_000,
 };

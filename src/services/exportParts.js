@@ -2,7 +2,7 @@ import { forEachExportPart } from '../database/exportRepository';
 import { DomainError } from '../domain/DomainError';
 import { appendPartRows, createPartSheets } from '../domain/xlsx/partSheets';
 import { writeWorkbook } from '../domain/xlsx/writeWorkbook';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { createThrottledYield } from './yieldToEventLoop';
 
 const WORKBOOK_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -19,7 +19,7 @@ async function writeCacheFile(fileStore, fileName, sheets) {
   try {
     file = await fileStore.createCacheFile(fileName);
     const write = (bytes) => file.write(bytes);
-    await writeWorkbook(sheets, { write, yieldControl: yieldToEventLoop });
+    await writeWorkbook(sheets, { write, yieldControl: createThrottledYield() });
     return await file.close();
   } catch (error) {
     await file?.discard();

@@ -5,9 +5,9 @@ import { assertFileSize } from '../domain/csv/decodeCsv';
 import { createImportPlanner } from '../domain/csv/importPlanner';
 import { createRowParser } from '../domain/csv/parseRow';
 import { readCsv } from '../domain/csv/readCsv';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { createThrottledYield } from './yieldToEventLoop';
 
-const ROWS_PER_BATCH = 250;
+const ROWS_PER_BATCH = 100;
 
 async function readFileBytes(fileStore, uri) {
   const reader = await fileStore.openReader(uri);
@@ -26,14 +26,15 @@ async function readFileBytes(fileStore, uri) {
  */
 export async function readImportFile({ fileStore, crypto }, { uri, name, encoding }) {
   const bytes = await readFileBytes(fileStore, uri);
-  const content = await readCsv(bytes, { encoding, yieldControl: yieldToEventLoop });
+  const content = await readCsv(bytes, { encoding, yieldControl: createThrottledYield() });
   return { ...content, name, contentHash: await crypto.digestSha256(bytes) };
 }
 
 async function forEachInBatches(items, visitItem) {
+  const yieldControl = createThrottledYield();
   for (const batch of splitIntoBatches(items, ROWS_PER_BATCH)) {
     batch.forEach((item) => visitItem(item));
-    await yieldToEventLoop();
+    await yieldControl();
   }
 }
 

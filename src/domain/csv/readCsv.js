@@ -9,7 +9,7 @@ export const MAX_ROW_COUNT = 5000;
 
 // Without chunks, Papa Parse takes quadratic time on quoted cells under Hermes.
 const CHUNK_SIZE = 8192;
-const CHUNKS_PER_BATCH = 8;
+const CHUNKS_PER_BATCH = 4;
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEPARATORS_ONLY = /^[,;|\s]*$/;
 const DELIMITER_DECLARATION = /^"?sep=([,;\t|:])"?[,;\t ]*(?=\n)/i;

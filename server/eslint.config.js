@@ -8,6 +8,8 @@ export default [
     rules: {
       eqeqeq: 'error',
       'no-console': 'error',
+      // Vitest requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       'prefer-const': 'error',

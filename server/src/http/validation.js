@@ -28,12 +28,3 @@ export function createTextSchema(maxLength) {
       'must not contain NUL or an unpaired surrogate',
     );
 }
-
-/**
- * An array whose length is checked before its items. Zod's own `max` runs after them, so a 2 MB
- * array of invalid items would build a million issues and block the event loop.
- */
-export function createArraySchema(itemSchema, maxLength) {
-  const truncate = (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value);
-  return z.preprocess(truncate, z.array(itemSchema).max(maxLength));
-}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createArraySchema, createTextSchema } from '../http/validation.js';
+import { createTextSchema } from '../http/validation.js';
 import {
   MAX_PROJECT_DESCRIPTION_LENGTH,
   MAX_PROJECT_PARTS,
@@ -29,9 +29,9 @@ export const projectInputSchema = z
   .object({
     title: createTextSchema(MAX_TITLE_LENGTH).min(1),
     description: createTextSchema(MAX_PROJECT_DESCRIPTION_LENGTH).default(''),
-    photoUrls: createArraySchema(photoUrlSchema, MAX_PROJECT_PHOTOS).default([]),
-    steps: createArraySchema(stepInputSchema, MAX_PROJECT_STEPS).default([]),
-    parts: createArraySchema(projectPartInputSchema, MAX_PROJECT_PARTS).default([]),
+    photoUrls: z.array(photoUrlSchema).max(MAX_PROJECT_PHOTOS).default([]),
+    steps: z.array(stepInputSchema).max(MAX_PROJECT_STEPS).default([]),
+    parts: z.array(projectPartInputSchema).max(MAX_PROJECT_PARTS).default([]),
   })
   .meta({ id: 'ProjectInput' });
 

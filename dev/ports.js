@@ -9,7 +9,6 @@ function readPort(variableName, defaultPort) {
   return Number(value);
 }
 
-export const API_PORT = readPort('API_PORT', 3000);
 export const BUNDLER_PORT = readPort('BUNDLER_PORT', 8081);
 export const PREVIEW_PORT = readPort('PREVIEW_PORT', 8082);
 export const E2E_PREVIEW_PORT = readPort('E2E_PREVIEW_PORT', 8083);

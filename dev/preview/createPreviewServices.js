@@ -5,6 +5,7 @@ import { crypto } from '../../src/device/crypto';
 import { locale } from '../../src/device/locale';
 import { sqlite } from '../../src/device/sqlite';
 import { DEVELOPMENT_AFFILIATE_TAG, DEVELOPMENT_SUPPORT_CONTACT } from '../developmentConfig';
+import { getServerPort } from '../server/serverPort';
 import { createBarcodeScanner } from './barcodeScanner';
 import { createFileStore } from './fileStore';
 import { createImageProcessor } from './imageProcessor';
@@ -15,7 +16,7 @@ import { createShareSheet } from './shareSheet';
 import { shortLinkResolver } from './shortLinkResolver';
 import { showSystemDialog } from './systemDialog';
 
-const DEFAULT_API_URL = 'http://localhost:3000';
+const DEFAULT_API_URL = `http://${location.hostname}:${getServerPort(location.port)}`;
 
 async function doNothing() {}
 
@@ -30,7 +31,7 @@ export async function createPreviewServices(searchParams) {
 
   return {
     config: {
-      apiUrl: searchParams.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL,
+      apiUrl: searchParams.get('apiUrl') ?? (process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL),
       appVersion: packageJson.version,
       supportContact: DEVELOPMENT_SUPPORT_CONTACT,
       affiliateTag: DEVELOPMENT_AFFILIATE_TAG,

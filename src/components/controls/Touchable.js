@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** Anything tappable. It dims while pressed. */
+export function Touchable({ style, disabled = false, role = 'button', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { TONES } from './tones';
+
+/** A notice within a screen. `action` is `{ label, onPress }`. */
+export function Banner({ tone = 'warning', icon = 'information-circle-outline', title, message, action, style }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon} color={foreground} style={styles.icon} />
+      <View style={styles.texts}>
+        {Boolean(title) && (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && (
+          <Text variant="secondary" color={foreground}>
+            {message}
+          </Text>
+        )}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADII.field },
+  icon: { marginTop: -1 },
+  texts: { flex: 1, gap: 1 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: -6,
+    marginBottom: -12,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,65 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
+
+import { RADII, TEXT_STYLES } from '../../constants/theme';
+import { useBufferedText } from '../../hooks/useBufferedText';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { getFieldErrorMessage } from '../../i18n/errorMessage';
+import { Field } from './Field';
+
+/** Other props go to the text input. `isLabelHidden` keeps the label for screen readers only. */
+export function TextField({ label, isLabelHidden, value, onChangeText, error, hint, style, ...props }) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [text, changeText] = useBufferedText(value, onChangeText);
+  return (
+    <Field label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
+      <TextInput
+        dense
+        mode="outlined"
+        aria-label={label}
+        value={text}
+        onChangeText={changeText}
+        error={Boolean(error)}
+        outlineColor={colors.outlineVariant}
+        placeholderTextColor={colors.caption}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={1.6}
+        style={styles.input}
+        outlineStyle={[styles.outline, Boolean(error) && styles.errorOutline]}
+        contentStyle={props.multiline && styles.multiline}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+/** A TextField for the react-hook-form field `name`. */
+export function FormTextField({ control, name, onBlur, ...props }) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur: markBlurred },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={() => {
+        markBlurred();
+        onBlur?.();
+      }}
+      error={getFieldErrorMessage(t, error)}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  input: { fontSize: TEXT_STYLES.input.fontSize, backgroundColor: colors.surface },
+  outline: { borderRadius: RADII.field },
+  errorOutline: { borderWidth: 1.5 },
+  multiline: { minHeight: 96, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,25 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, View } from 'react-native';
+
+import { DEFAULT_APPEARANCE } from '../../domain/categoryAppearance';
+import { useTheme } from '../../hooks/useTheme';
+
+/** A category's icon on a tint of its colour. Without either, the look of no category. */
+export function CategoryTile({ icon, color, size = 52, style }) {
+  const { categoryColors } = useTheme();
+  const palette = categoryColors[color] ?? categoryColors[DEFAULT_APPEARANCE.color];
+  const shape = { width: size, height: size, borderRadius: getTileRadius(size) };
+  return (
+    <View aria-hidden style={[styles.tile, shape, { backgroundColor: palette.tint }, style]}>
+      <MaterialCommunityIcons name={icon ?? DEFAULT_APPEARANCE.icon} size={Math.round(size * 0.48)} color={palette.icon} />
+    </View>
+  );
+}
+
+export function getTileRadius(size) {
+  return size > 64 ? 16 : 12;
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { addOverlay, removeOverlay, useOverlayStore } from '../../stores/overlayStore';
+
+/**
+ * A layer over the whole app, open while mounted. It is a portal rather than a native modal,
+ * because iOS cannot present a photo picker, a share sheet or another modal while one is closing.
+ */
+export function Overlay({ label, onClose, children }) {
+  const overlayId = useId();
+  const navigation = useContext(NavigationContext);
+  const isCovered = useOverlayStore(({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
+
+  useBackHandler(onClose);
+
+  // A layout effect runs before the portal mounts its content, whose field may then take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    addOverlay(overlayId);
+    return () => removeOverlay(overlayId);
+  }, [overlayId]);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-label={label}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <NavigationContext value={navigation}>{children}</NavigationContext>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { GUTTER, RADII } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/useTheme';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+
+const ANIMATION_DURATION_MS = 220;
+const CLOSING_DRAG_DISTANCE = 90;
+
+/**
+ * A bottom sheet, open while mounted. Its children scroll above the pinned `footer`. With
+ * `isFullHeight` they fill the sheet instead, and bring their own list.
+ */
+export function Sheet({ title, message, footer, isFullHeight = false, onClose, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  const dragGesture = Gesture.Pan()
+    .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > CLOSING_DRAG_DISTANCE) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0));
+    });
+
+  const messageText = Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>;
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View entering={FadeIn} exiting={FadeOut.duration(ANIMATION_DURATION_MS)} style={styles.scrim}>
+        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.container, { paddingTop: top + 24 }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+          exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
+          style={[styles.shrink, isFullHeight && styles.fill]}
+        >
+          <Animated.View style={[styles.sheet, isFullHeight ? styles.fill : { paddingBottom: bottom + 14 }, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.grabber} />
+                <Text role="heading" variant="title" numberOfLines={3}>
+                  {title}
+                </Text>
+              </View>
+            </GestureDetector>
+            {isFullHeight ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+                {messageText}
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={[styles.footer, isFullHeight && { paddingBottom: bottom + 14 }]}>{footer}</View>}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 6 },
+  grabber: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.outlineVariant },
+  scroll: { flexGrow: 0 },
+  content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 4 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 14 },
+}));

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import { useShowError } from './useShowError';
+
+// Stock, projects and the shopping list all depend on each other, so any local write marks every
+// local query stale. Only the focused screen refetches; the others do when they regain focus.
+
+const LOCAL_KEY = 'local';
+
+function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
+  const isFocused = useIsFocused();
+  return {
+    queryKey: [LOCAL_KEY, ...key],
+    enabled: enabled && isFocused,
+    networkMode: 'always',
+    staleTime: Infinity,
+    // A screen that opens never starts from an old result.
+    gcTime: 0,
+    retry: false,
+    ...options,
+  };
+}
+
+/** @param {(database: object) => Promise<unknown>} read */
+export function useLocalQuery(key, read, options) {
+  const { database } = useServices();
+  return useQuery({ ...useLocalQueryOptions(key, options), queryFn: () => read(database) });
+}
+
+/**
+ * @param {(database: object, cursor: unknown) => Promise<{ items: object[], nextCursor: unknown }>} readPage
+ * @returns The query, whose `data` is the items of all loaded pages.
+ */
+export function useLocalPagedQuery(key, readPage, options) {
+  const { database } = useServices();
+  return useInfiniteQuery({
+    ...useLocalQueryOptions(key, options),
+    queryFn: ({ pageParam }) => readPage(database, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
+  });
+}
+
+function joinPages({ pages }) {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Resolves when the focused screen shows the current data. */
+export function useRefreshLocalData() {
+  const queryClient = useQueryClient();
+  return async () => {
+    // Invalidating alone would keep a first load that started before the write.
+    await queryClient.cancelQueries({ queryKey: [LOCAL_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [LOCAL_KEY] });
+  };
+}
+
+/**
+ * A task that writes no local data. A failure shows in the snackbar unless `options.onError`
+ * replaces that.
+ *
+ * @param {(services: object, variables: any) => Promise<unknown>} run
+ */
+export function useTask(run, options) {
+  const services = useServices();
+  const showError = useShowError();
+  return useMutation({
+    mutationFn: (variables) => run(services, variables),
+    networkMode: 'always',
+    gcTime: 0,
+    onError: (error) => showError(error),
+    ...options,
+  });
+}
+
+/** Like `useTask`, for a task that writes. Local queries are refreshed afterwards. */
+export function useLocalMutation(write, options) {
+  const refreshLocalData = useRefreshLocalData();
+  return useTask(write, {
+    ...options,
+    onSettled: (...results) => {
+      // Not awaited, so a screen that deleted its record can leave before the record is reloaded.
+      refreshLocalData();
+      return options?.onSettled?.(...results);
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import { useEffect } from 'react';
+
+import { FONT_ASSETS } from '../constants/fonts';
+import { i18n, resolveLanguageTag } from '../i18n/i18n';
+import { startServices } from '../services/startServices';
+import { loadPreferences, usePreferences } from '../stores/preferencesStore';
+
+/** Everything that precedes the first screen. The query's `data` is the started services. */
+export function useStartup(services) {
+  const startup = useQuery({
+    queryKey: ['startup'],
+    queryFn: () => startApp(services),
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: Infinity,
+    retry: false,
+    structuralSharing: false,
+  });
+
+  useEffect(() => usePreferences.subscribe(() => applyLanguage(services)), [services]);
+
+  useEffect(() => {
+    if (!startup.isPending) services.system.hideSplashScreen();
+  }, [services, startup.isPending]);
+
+  return startup;
+}
+
+async function startApp(services) {
+  // The screen for a failed start needs the fonts and the language too.
+  const [result] = await Promise.allSettled([
+    startServices(services),
+    loadAsync(FONT_ASSETS),
+    loadPreferences(services.keyValueStorage).then(() => applyLanguage(services)),
+  ]);
+  if (result.status === 'rejected') throw result.reason;
+  return result.value;
+}
+
+function applyLanguage({ locale }) {
+  const languageTag = resolveLanguageTag(usePreferences.getState().language, locale.getLocales());
+  if (i18n.language !== languageTag) i18n.changeLanguage(languageTag);
+}

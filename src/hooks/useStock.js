@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { resolveBinId } from '../database/binRepository';
+import { listStockHistory } from '../database/stockHistoryRepository';
+import { adjustStock, movePartsToBin, moveStock, undoOperation } from '../database/stockOperations';
+import { recordOperation } from '../database/stockRepository';
+import { showSnackbar } from '../stores/snackbarStore';
+import { useLocalMutation, useLocalPagedQuery, useTask } from './useLocalData';
+
+const HISTORY_PAGE_SIZE = 50;
+
+export function useStockHistory(partId) {
+  return useLocalPagedQuery(['stockHistory', partId], async (database, cursor) => {
+    const offset = cursor ?? 0;
+    const items = await listStockHistory(database, { partId, limit: HISTORY_PAGE_SIZE, offset });
+    return { items, nextCursor: items.length === HISTORY_PAGE_SIZE ? offset + items.length : null };
+  });
+}
+
+/** Returns `showUndoSnackbar(message, operationId)`. Undo still works after the caller unmounts. */
+export function useUndoSnackbar() {
+  const { t } = useTranslation();
+  const { mutate: undo } = useLocalMutation(
+    ({ database }, operationId) => undoOperation(database, operationId),
+    { onSuccess: () => showSnackbar(t('stock.undone')) },
+  );
+  return (message, operationId) =>
+    showSnackbar(message, { label: t('common.undo'), onPress: () => undo(operationId) });
+}
+
+/** One stepper tap. The caller refreshes local data once its taps are saved. */
+export function useAdjustStock() {
+  return useTask(({ database }, change) => adjustStock(database, change));
+}
+
+/** Takes `{ partId, bin, quantity }`, where `bin` is a BinChoice. Returns the operation's id. */
+export function useAddStock() {
+  return useLocalMutation(({ database }, { partId, bin, quantity }) =>
+    database.transaction(async (transaction) => {
+      const changes = [{ partId, binId: await resolveBinId(transaction, bin), delta: quantity }];
+      return recordOperation(transaction, { reason: 'restock', changes });
+    }),
+  );
+}
+
+export function useMoveStock() {
+  return useLocalMutation(({ database }, move) => moveStock(database, move));
+}
+
+export function useMovePartsToBin() {
+  return useLocalMutation(({ database }, move) => movePartsToBin(database, move));
+}

@@ -1,0 +1,38 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './locales/en';
+
+const FALLBACK_LANGUAGE = 'en';
+const RESOURCES = { en: { translation: en } };
+
+export const LANGUAGES = Object.keys(RESOURCES);
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: RESOURCES,
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  initAsync: false,
+  showSupportNotice: false,
+  // Native text is not HTML.
+  interpolation: { escapeValue: false },
+});
+
+/**
+ * The language tag to show the app in. It carries the phone's region where the phone lists that
+ * language, so that en-GB gets its own dates.
+ *
+ * @param {string} preference 'system' or one of `LANGUAGES`.
+ * @param {{ languageCode: string, regionCode: string | null }[]} locales The phone's, best first.
+ */
+export function resolveLanguageTag(preference, locales) {
+  const isChosen = LANGUAGES.includes(preference);
+  const languages = isChosen ? [preference] : LANGUAGES;
+  const locale = locales.find(({ languageCode }) => languages.includes(languageCode));
+  if (!locale) return isChosen ? preference : FALLBACK_LANGUAGE;
+  return [locale.languageCode, locale.regionCode].filter(Boolean).join('-');
+}

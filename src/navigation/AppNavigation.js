@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { SnackbarHost } from '../components/feedback/SnackbarHost';
+import { useTheme } from '../hooks/useTheme';
+import { useOverlayStore } from '../stores/overlayStore';
+import { RootNavigator } from './RootNavigator';
+
+/** The app's three layers: screens, sheets over them, and the snackbar over both. */
+export function AppNavigation() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Portal.Host>
+        <ScreenLayer>
+          <RootNavigator />
+        </ScreenLayer>
+      </Portal.Host>
+      <SnackbarHost />
+    </NavigationContainer>
+  );
+}
+
+function ScreenLayer({ children }) {
+  const isCovered = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
+  return (
+    <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+function createNavigationTheme({ isDark, colors }) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.link,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});

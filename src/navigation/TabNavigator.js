@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { PartsScreen } from '../screens/parts/PartsScreen';
+import { ROUTES } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name={ROUTES.parts} component={PartsScreen} options={{ title: t('common.tabs.parts'), icon: 'hardware-chip' }} />
+    </Tab.Navigator>
+  );
+}

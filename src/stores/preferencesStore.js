@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const DEFAULT_PREFERENCES = {
+  /** 'system', 'light' or 'dark'. */
+  appearance: 'system',
+  /** 'system' or a language code. */
+  language: 'system',
+  partSort: { field: 'partNumber', isDescending: false },
+};
+
+export const usePreferences = create(
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'preferences',
+    storage: createJSONStorage(() => ({})),
+    skipHydration: true,
+    merge: (storedPreferences) => ({ ...DEFAULT_PREFERENCES, ...storedPreferences }),
+  }),
+);
+
+export function loadPreferences(keyValueStorage) {
+  usePreferences.persist.setOptions({ storage: createJSONStorage(() => keyValueStorage) });
+  return usePreferences.persist.rehydrate();
+}
+
+export function setPreferences(changes) {
+  usePreferences.setState(changes);
+}

@@ -47,7 +47,11 @@ function AppContent({ services }) {
       <ThemeProvider theme={theme}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <ErrorBoundary>
-          {startup.isSuccess ? <AppNavigation /> : <FailureScreen startupError={startup.error} onRetry={() => startup.refetch()} />}
+          {startup.isSuccess ? (
+            <AppNavigation />
+          ) : (
+            <FailureScreen startupError={startup.error} onRetry={() => startup.refetch()} />
+          )}
         </ErrorBoundary>
       </ThemeProvider>
     </ServicesContext>

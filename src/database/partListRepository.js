@@ -29,7 +29,8 @@ function createTextSort(column) {
  *
  * @param {{ filter?: PartFilter, sort?: { field: string, isDescending: boolean }, cursor?: object }} options
  * @returns {Promise<{ items: object[], nextCursor: object | null }>} An item is a part summary
- *   with `binName` (its usual bin) and `binCount`.
+ *   with `binName` (its usual bin) and `binCount`. Under a bin filter, `binQuantity` is what that
+ *   bin holds.
  */
 export async function listParts(database, { filter = {}, sort = {}, cursor = null } = {}) {
   const { field = 'partNumber', isDescending = false } = sort;
@@ -67,6 +68,7 @@ function selectSegmentRows(database, { filter, segment, columns, isDescending, a
   return database.getAll(
     `SELECT ${PART_SUMMARY_COLUMNS}, json_array(${keyColumns}) AS sortKey,
        (SELECT count(*) FROM stock_entry WHERE part_id = part.id) AS binCount,
+       (SELECT quantity FROM stock_entry WHERE part_id = part.id AND bin_id = ?) AS binQuantity,
        (SELECT bin.name FROM stock_entry JOIN bin ON bin.id = bin_id WHERE part_id = part.id
         ORDER BY stock_entry.quantity = 0, ${USUAL_BIN_ORDER} LIMIT 1) AS binName
      FROM part ${JOIN_CATEGORY}
@@ -75,7 +77,7 @@ function selectSegmentRows(database, { filter, segment, columns, isDescending, a
        WHERE ${condition.sql} AND ${afterCondition} AND ${segment} ORDER BY ${order} LIMIT ?
      )
      ORDER BY ${order}`,
-    [...condition.params, ...(afterKey ?? []), limit],
+    [filter.binId ?? null, ...condition.params, ...(afterKey ?? []), limit],
   );
 }
 

@@ -121,6 +121,22 @@ export async function setPartsCategory(database, { partIds, categoryId }) {
   );
 }
 
+/** What deleting the parts would take with it. */
+export async function getDeletionImpact(database, partIds) {
+  const params = [JSON.stringify(partIds)];
+  const { totalQuantity } = await database.getFirst(
+    `SELECT total(total_quantity) AS totalQuantity FROM part WHERE id IN ${JSON_LIST}`,
+    params,
+  );
+  const projects = await database.getAll(
+    `SELECT title FROM project
+     WHERE id IN (SELECT project_id FROM project_line WHERE part_id IN ${JSON_LIST})
+     ORDER BY updated_at DESC`,
+    params,
+  );
+  return { totalQuantity, projectTitles: projects.map((project) => project.title) };
+}
+
 /** Their project lines become free text. Returns their photo paths, to delete after the commit. */
 export function deletePartRows(database, partIds) {
   return database.transaction(async (transaction) => {

@@ -23,7 +23,7 @@ export const partSchema = z
   })
   .refine((part) => part.partNumber !== '' || part.description !== '', {
     message: 'partIdentityRequired',
-    path: ['partNumber'],
+    path: ['description'],
   });
 
 export const PART_FIELDS = Object.keys(partSchema.shape);
@@ -43,4 +43,10 @@ export function getFieldsToFill(part, source) {
   const isBlank = (value) => value === null || value === undefined || value === '';
   const fields = PART_FIELDS.filter((field) => isBlank(part[field]) && !isBlank(source[field]));
   return Object.fromEntries(fields.map((field) => [field, source[field]]));
+}
+
+/** The start of a similar part: everything but its stock and where the original came from. */
+export function createDuplicateDraft(part) {
+  const { id, stock, retailerProductId, retailerUrl, sourceCloudId, ...draft } = part;
+  return draft;
 }

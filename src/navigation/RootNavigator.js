@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
+import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
+import { PartEditScreen } from '../screens/parts/PartEditScreen';
+import { PartHistoryScreen } from '../screens/parts/PartHistoryScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,6 +16,10 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+      <Stack.Screen name={ROUTES.partCollection} component={PartCollectionScreen} />
+      <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
+      <Stack.Screen name={ROUTES.partHistory} component={PartHistoryScreen} />
+      <Stack.Screen name={ROUTES.partEdit} component={PartEditScreen} options={FORM_OPTIONS} />
     </Stack.Navigator>
   );
 }

@@ -24,7 +24,11 @@ export function TabBar({ state, descriptors, navigation }) {
 
   return (
     <View style={[styles.container, { height: inset + FADE_HEIGHT }]}>
-      <LinearGradient colors={[colors.backgroundTransparent, colors.background]} locations={[0, 0.5]} style={styles.fade} />
+      <LinearGradient
+        colors={[colors.backgroundTransparent, colors.background]}
+        locations={[0, 0.5]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.pill}>
         {state.routes.map((route, index) => {
           const { title, icon } = descriptors[route.key].options;
@@ -40,7 +44,13 @@ export function TabBar({ state, descriptors, navigation }) {
               style={[styles.tab, isActive && styles.activeTab]}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
-              <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>
+              <Text
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
                 {title}
               </Text>
             </Touchable>

@@ -11,7 +11,11 @@ export function TabNavigator() {
   const { t } = useTranslation();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name={ROUTES.parts} component={PartsScreen} options={{ title: t('common.tabs.parts'), icon: 'hardware-chip' }} />
+      <Tab.Screen
+        name={ROUTES.parts}
+        component={PartsScreen}
+        options={{ title: t('common.tabs.parts'), icon: 'hardware-chip' }}
+      />
     </Tab.Navigator>
   );
 }

@@ -56,7 +56,14 @@ export function Button({
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[styles.shape, !isInline && styles.block, isCompact && styles.compact, styles[variant]]}>
+      <View
+        style={[
+          styles.shape,
+          !isInline && styles.block,
+          isCompact && styles.compact,
+          styles[variant],
+        ]}
+      >
         {isLoading && <ActivityIndicator aria-hidden color={colors[color]} size={18} />}
         {!isLoading && icon && <Icon name={icon} size={isInline ? 16 : 19} color={color} />}
         <Text

@@ -12,7 +12,11 @@ export function Chip({ label, isSelected, onPress }) {
   return (
     <Touchable {...choiceProps} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="label" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'} numberOfLines={1}>
+        <Text
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+          numberOfLines={1}
+        >
           {label}
         </Text>
       </View>

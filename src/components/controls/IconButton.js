@@ -1,18 +1,39 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { Touchable } from './Touchable';
 
 /** `label` is required: it is all that a screen reader has. `shape` is round, square or plain. */
-export function IconButton({ icon, label, shape = 'round', color, style, ...props }) {
+export function IconButton({
+  icon,
+  label,
+  shape = 'round',
+  color,
+  isLoading = false,
+  onPress,
+  style,
+  ...props
+}) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const iconColor = color ?? (shape === 'plain' ? 'onSurfaceVariant' : 'onSurface');
   if (!label) throw new TypeError(`IconButton "${icon}" requires a label`);
   return (
-    <Touchable aria-label={label} style={[styles.target, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : onPress}
+      style={[styles.target, style]}
+      {...props}
+    >
       <View style={[styles.center, styles[shape]]}>
-        <Icon name={icon} color={color ?? (shape === 'plain' ? 'onSurfaceVariant' : 'onSurface')} />
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors[iconColor]} />
+        ) : (
+          <Icon name={icon} color={iconColor} />
+        )}
       </View>
     </Touchable>
   );

@@ -33,6 +33,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outlineVariant,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  option: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 13 },
+  option: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 13,
+  },
   texts: { flex: 1 },
 }));

@@ -21,7 +21,11 @@ export function SegmentedControl({ options, value, onChange, style }) {
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'} style={styles.label}>
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>
@@ -33,7 +37,11 @@ export function SegmentedControl({ options, value, onChange, style }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: RADII.sheet, backgroundColor: colors.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surfaceVariant,
+  },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
   segment: { flexGrow: 1, paddingHorizontal: 8, justifyContent: 'center', borderRadius: 20 },
   selected: { backgroundColor: colors.primary },

@@ -13,7 +13,13 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <Text variant="badge" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text
+        variant="badge"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -8,11 +8,21 @@ import { Text } from '../Text';
 import { TONES } from './tones';
 
 /** A notice within a screen. `action` is `{ label, onPress }`. */
-export function Banner({ tone = 'warning', icon = 'information-circle-outline', title, message, action, style }) {
+export function Banner({
+  tone = 'warning',
+  icon = 'information-circle-outline',
+  title,
+  message,
+  action,
+  style,
+}) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
       <Icon name={icon} color={foreground} style={styles.icon} />
       <View style={styles.texts}>
         {Boolean(title) && (

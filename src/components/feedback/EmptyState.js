@@ -8,7 +8,9 @@ import { Text } from '../Text';
 export function EmptyState({ icon, illustration, title, message, action, style }) {
   return (
     <View style={[styles.container, style]}>
-      {illustration ?? <IconTile icon={icon} size={76} color="link" background="primaryContainer" />}
+      {illustration ?? (
+        <IconTile icon={icon} size={76} color="link" background="primaryContainer" />
+      )}
       <Text role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </Text>

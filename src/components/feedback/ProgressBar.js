@@ -9,7 +9,14 @@ export function ProgressBar({ progress, label, color = 'primary', style }) {
   const { colors } = useTheme();
   const percent = Math.round(progress * 100);
   const accessibilityProps = label
-    ? { accessible: true, role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': percent }
+    ? {
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': percent,
+      }
     : { 'aria-hidden': true };
   return (
     <View {...accessibilityProps} style={[styles.track, style]}>

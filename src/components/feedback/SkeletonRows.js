@@ -27,7 +27,12 @@ export function SkeletonRows() {
 const useStyles = createStylesHook(({ colors }) => ({
   list: { flexShrink: 1, overflow: 'hidden', paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 13 },
-  thumbnail: { width: 52, height: 52, borderRadius: RADII.tile, backgroundColor: colors.surfaceVariant },
+  thumbnail: {
+    width: 52,
+    height: 52,
+    borderRadius: RADII.tile,
+    backgroundColor: colors.surfaceVariant,
+  },
   texts: { flex: 1, gap: 9 },
   line: { height: 12, borderRadius: 6, backgroundColor: colors.surfaceVariant },
   subtitle: { width: '35%', height: 10 },

@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII } from '../../constants/theme';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useOverlayStore } from '../../stores/overlayStore';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../Text';
@@ -14,10 +16,12 @@ const BASE_DURATION_MS = 3_000;
 const DURATION_PER_CHARACTER_MS = 50;
 const ACTION_DURATION_MS = 3_000;
 
-/** Shows the latest `showSnackbar` message above the tab bar or a screen's footer. */
+/** Shows the latest `showSnackbar` message above the tab bar or footer, or above a sheet. */
 export function SnackbarHost() {
   const styles = useStyles();
   const snackbar = useSnackbarStore((state) => state.snackbar);
+  const hasOverlay = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
+  const top = useSafeAreaInsets().top + 8;
   const bottom = useTabBarInset() + 22;
 
   useEffect(() => hideSnackbar, []);
@@ -39,7 +43,10 @@ export function SnackbarHost() {
   }
 
   return (
-    <KeyboardStickyView style={[styles.position, { bottom }]}>
+    <KeyboardStickyView
+      enabled={!hasOverlay}
+      style={[styles.position, hasOverlay ? { top } : { bottom }]}
+    >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.snackbar}>
         <View style={styles.message}>
           <Text role="alert" aria-live="polite" variant="secondary" color="inverseOnSurface">
@@ -59,7 +66,11 @@ export function SnackbarHost() {
 }
 
 function calculateDuration({ message, action }) {
-  return BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
+  return (
+    BASE_DURATION_MS +
+    message.length * DURATION_PER_CHARACTER_MS +
+    (action ? ACTION_DURATION_MS : 0)
+  );
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({

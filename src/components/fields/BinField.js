@@ -18,7 +18,12 @@ export function BinField({ bin, onChange, label, pickerProps, ...props }) {
         {...props}
       />
       {isPickerOpen && (
-        <BinPickerSheet selectedId={bin?.id} onSelect={onChange} onClose={() => setIsPickerOpen(false)} {...pickerProps} />
+        <BinPickerSheet
+          selectedId={bin?.id}
+          onSelect={onChange}
+          onClose={() => setIsPickerOpen(false)}
+          {...pickerProps}
+        />
       )}
     </>
   );

@@ -35,7 +35,12 @@ export function SearchField({ value, onChangeText, placeholder, style, ...props 
         {...props}
       />
       {text !== '' && (
-        <IconButton icon="close-circle" shape="plain" label={t('common.clearSearch')} onPress={() => changeText('')} />
+        <IconButton
+          icon="close-circle"
+          shape="plain"
+          label={t('common.clearSearch')}
+          onPress={() => changeText('')}
+        />
       )}
     </View>
   );

@@ -19,7 +19,12 @@ export function SelectField({ label, isLabelHidden, value, placeholder, error, o
         onPress={onPress}
         style={[styles.box, Boolean(error) && styles.errorBox]}
       >
-        <Text variant="input" color={value ? 'onSurface' : 'caption'} numberOfLines={2} style={styles.boxText}>
+        <Text
+          variant="input"
+          color={value ? 'onSurface' : 'caption'}
+          numberOfLines={2}
+          style={styles.boxText}
+        >
           {text}
         </Text>
         <Icon name="chevron-down" size={18} color="onSurfaceVariant" />
@@ -33,7 +38,11 @@ export function InlineSelect({ label, value, onPress, style }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Touchable aria-label={t('common.selectLabel', { label, value })} onPress={onPress} style={[styles.inline, style]}>
+    <Touchable
+      aria-label={t('common.selectLabel', { label, value })}
+      onPress={onPress}
+      style={[styles.inline, style]}
+    >
       <Text variant="rowTitle" numberOfLines={2} style={styles.inlineText}>
         {value}
       </Text>

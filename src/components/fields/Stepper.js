@@ -73,7 +73,9 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,
-          { width: Math.max(MIN_TOUCH_SIZE, Math.min(text.length, 7) * DIGIT_WIDTH * fontScale + 6) },
+          {
+            width: Math.max(MIN_TOUCH_SIZE, Math.min(text.length, 7) * DIGIT_WIDTH * fontScale + 6),
+          },
           !isInRange(text) && styles.invalidInput,
         ]}
       />

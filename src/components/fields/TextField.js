@@ -9,7 +9,16 @@ import { getFieldErrorMessage } from '../../i18n/errorMessage';
 import { Field } from './Field';
 
 /** Other props go to the text input. `isLabelHidden` keeps the label for screen readers only. */
-export function TextField({ label, isLabelHidden, value, onChangeText, error, hint, style, ...props }) {
+export function TextField({
+  label,
+  isLabelHidden,
+  value,
+  onChangeText,
+  error,
+  hint,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [text, changeText] = useBufferedText(value, onChangeText);

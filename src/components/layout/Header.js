@@ -6,6 +6,8 @@ import { GUTTER } from '../../constants/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
 
+export const TAB_HEADER_HEIGHT = 73;
+
 /** The header of a pushed screen. `isModal` shows a cross for the arrow; children are its actions. */
 export function Header({ title, subtitle, isModal = false, onBack, backLabel, style, children }) {
   const { t } = useTranslation();
@@ -62,6 +64,11 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
   },
   titles: { flex: 1, paddingHorizontal: 6 },
-  tabHeader: { minHeight: 73, alignItems: 'flex-start', paddingTop: 12, paddingBottom: 10 },
+  tabHeader: {
+    minHeight: TAB_HEADER_HEIGHT,
+    alignItems: 'flex-start',
+    paddingTop: 12,
+    paddingBottom: 10,
+  },
   tabTitles: { flex: 1, paddingLeft: BUTTON_INSET },
 });

@@ -9,7 +9,12 @@ export function IconTile({ icon, size = 42, color, background = 'surfaceVariant'
   const { colors } = useTheme();
   const borderRadius = Math.max(RADII.tile, size / 4);
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor: colors[background] },
+      ]}
+    >
       <Icon name={icon} size={Math.round(size * 0.47)} color={color} />
     </View>
   );

@@ -27,7 +27,11 @@ export function List({ pagedQuery, bottomInset, contentStyle, ...props }) {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: (bottomInset ?? bottom) + 16, ...contentStyle }}
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER,
+        paddingBottom: (bottomInset ?? bottom) + 16,
+        ...contentStyle,
+      }}
       {...props}
     />
   );

@@ -26,7 +26,11 @@ export function ListRow({
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
-      <Container style={[styles.main, isDense && styles.dense]} {...(onPress && { onPress })} {...props}>
+      <Container
+        style={[styles.main, isDense && styles.dense]}
+        {...(onPress && { onPress })}
+        {...props}
+      >
         {icon ? <IconTile icon={icon} color={color} /> : leading}
         <View style={styles.texts}>
           <Text variant="rowTitle" color={color} numberOfLines={2}>
@@ -49,7 +53,14 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  main: { flex: 1, minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  main: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 11,
+  },
   dense: { minHeight: 48, paddingVertical: 7 },
   texts: { flex: 1, gap: 1 },
 });

@@ -15,7 +15,11 @@ export function ScrollContent({ bottomInset, contentStyle, ...props }) {
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
-      contentContainerStyle={[styles.content, { paddingBottom: (bottomInset ?? bottom) + 24 }, contentStyle]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: (bottomInset ?? bottom) + 24 },
+        contentStyle,
+      ]}
       {...props}
     />
   );

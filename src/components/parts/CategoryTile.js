@@ -11,7 +11,11 @@ export function CategoryTile({ icon, color, size = 52, style }) {
   const shape = { width: size, height: size, borderRadius: getTileRadius(size) };
   return (
     <View aria-hidden style={[styles.tile, shape, { backgroundColor: palette.tint }, style]}>
-      <MaterialCommunityIcons name={icon ?? DEFAULT_APPEARANCE.icon} size={Math.round(size * 0.48)} color={palette.icon} />
+      <MaterialCommunityIcons
+        name={icon ?? DEFAULT_APPEARANCE.icon}
+        size={Math.round(size * 0.48)}
+        color={palette.icon}
+      />
     </View>
   );
 }

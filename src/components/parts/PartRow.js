@@ -19,7 +19,7 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
   const title = getPartTitle(part);
   const description = part.partNumber ? part.description : '';
   const origin = [part.brand, part.categoryName].filter(Boolean).join(' · ');
-  const bins = part.binCount > 1 ? `${part.binName} +${part.binCount - 1}` : part.binName;
+  const bins = describeBins(t, part);
   const onHand = t('stock.onHand', { count: part.totalQuantity });
   const lowStock = getStockLevel(part) === 'low' && t('stock.low');
 
@@ -58,6 +58,11 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
     </Touchable>
   );
 });
+
+function describeBins(t, { binName, binCount, binQuantity }) {
+  if (binQuantity !== null) return t('stock.inThisBin', { quantity: binQuantity });
+  return binCount > 1 ? `${binName} +${binCount - 1}` : binName;
+}
 
 const styles = StyleSheet.create({
   row: { minHeight: 76, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },

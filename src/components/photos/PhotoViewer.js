@@ -25,14 +25,32 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }) {
         <StatusBar style="light" />
         <View style={styles.viewer}>
           <ZoomableView key={index} onSwipe={stepIndex}>
-            <Photo {...photos[index]} label={t('photos.photo')} contentFit="contain" style={styles.viewer} />
+            <Photo
+              {...photos[index]}
+              label={t('photos.photo')}
+              contentFit="contain"
+              style={styles.viewer}
+            />
           </ZoomableView>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} style={[styles.close, { top: top + 10 }]} />
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+            style={[styles.close, { top: top + 10 }]}
+          />
           {photos.length > 1 && (
             <View style={[styles.pager, { bottom: bottom + GUTTER }]}>
-              <IconButton icon="chevron-back" label={t('photos.previous')} onPress={() => stepIndex(-1)} />
+              <IconButton
+                icon="chevron-back"
+                label={t('photos.previous')}
+                onPress={() => stepIndex(-1)}
+              />
               <Badge label={t('photos.position', { position: index + 1, total: photos.length })} />
-              <IconButton icon="chevron-forward" label={t('photos.next')} onPress={() => stepIndex(1)} />
+              <IconButton
+                icon="chevron-forward"
+                label={t('photos.next')}
+                onPress={() => stepIndex(1)}
+              />
             </View>
           )}
         </View>
@@ -44,5 +62,11 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }) {
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: darkTheme.colors.background },
   close: { position: 'absolute', left: GUTTER - 3 },
-  pager: { position: 'absolute', alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: 16 },
+  pager: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+  },
 });

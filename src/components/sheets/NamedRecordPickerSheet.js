@@ -61,7 +61,9 @@ export function NamedRecordPickerSheet({
         <ListRow
           leading={renderLeading(record)}
           title={record.name}
-          subtitle={[t('common.partCount', { count: record.partCount }), record.note].filter(Boolean).join(' · ')}
+          subtitle={[t('common.partCount', { count: record.partCount }), record.note]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={record.id === selectedId && <CheckMark isChecked />}
           onPress={() => selectRecord(record)}
         />

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { addOverlay, removeOverlay, useOverlayStore } from '../../stores/overlayStore';
+import { hideSnackbar } from '../../stores/snackbarStore';
 
 /**
  * A layer over the whole app, open while mounted. It is a portal rather than a native modal,
@@ -13,13 +14,16 @@ import { addOverlay, removeOverlay, useOverlayStore } from '../../stores/overlay
 export function Overlay({ label, onClose, children }) {
   const overlayId = useId();
   const navigation = useContext(NavigationContext);
-  const isCovered = useOverlayStore(({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
+  const isCovered = useOverlayStore(({ overlayIds }) =>
+    overlayIds.slice(0, -1).includes(overlayId),
+  );
 
   useBackHandler(onClose);
 
   // A layout effect runs before the portal mounts its content, whose field may then take the focus.
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    hideSnackbar();
     addOverlay(overlayId);
     return () => removeOverlay(overlayId);
   }, [overlayId]);

@@ -9,7 +9,14 @@ import { PickerSheet } from './PickerSheet';
  * Closes and calls `onSelect` with a part summary. `renderHeader(searchText)` can offer something
  * beside the parts.
  */
-export function PartPickerSheet({ title, initialSearchText = '', excludedIds = [], renderHeader, onSelect, onClose }) {
+export function PartPickerSheet({
+  title,
+  initialSearchText = '',
+  excludedIds = [],
+  renderHeader,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(initialSearchText);
   const query = usePartList({ filter: { searchText } });
@@ -22,7 +29,11 @@ export function PartPickerSheet({ title, initialSearchText = '', excludedIds = [
   return (
     <PickerSheet
       title={title ?? t('common.picker.part')}
-      searchProps={{ value: searchText, onChangeText: setSearchText, placeholder: t('common.picker.searchParts') }}
+      searchProps={{
+        value: searchText,
+        onChangeText: setSearchText,
+        placeholder: t('common.picker.searchParts'),
+      }}
       query={query}
       filterItem={(part) => !excludedIds.includes(part.id)}
       header={renderHeader?.(searchText)}

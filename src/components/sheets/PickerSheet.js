@@ -11,7 +11,16 @@ import { Sheet } from './Sheet';
  * A searchable list in a sheet. `header` goes between the search field and the items of `query`
  * that pass `filterItem`. `searchProps` go to the SearchField.
  */
-export function PickerSheet({ title, searchProps, query, filterItem = Boolean, header, renderItem, emptyMessage, onClose }) {
+export function PickerSheet({
+  title,
+  searchProps,
+  query,
+  filterItem = Boolean,
+  header,
+  renderItem,
+  emptyMessage,
+  onClose,
+}) {
   const emptyText = (
     <Text color="onSurfaceVariant" style={styles.empty}>
       {emptyMessage}

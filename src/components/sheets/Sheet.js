@@ -44,8 +44,17 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <Animated.View entering={FadeIn} exiting={FadeOut.duration(ANIMATION_DURATION_MS)} style={styles.scrim}>
-        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.fill} />
+      <Animated.View
+        entering={FadeIn}
+        exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+        style={styles.scrim}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -57,7 +66,13 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
           exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
           style={[styles.shrink, isFullHeight && styles.fill]}
         >
-          <Animated.View style={[styles.sheet, isFullHeight ? styles.fill : { paddingBottom: bottom + 14 }, dragStyle]}>
+          <Animated.View
+            style={[
+              styles.sheet,
+              isFullHeight ? styles.fill : { paddingBottom: bottom + 14 },
+              dragStyle,
+            ]}
+          >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.grabber} />
@@ -69,12 +84,21 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
             {isFullHeight ? (
               children
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                style={styles.scroll}
+                contentContainerStyle={[styles.content, !message && styles.contentWithoutMessage]}
+              >
                 {messageText}
                 {children}
               </ScrollView>
             )}
-            {footer && <View style={[styles.footer, isFullHeight && { paddingBottom: bottom + 14 }]}>{footer}</View>}
+            {footer && (
+              <View style={[styles.footer, isFullHeight && { paddingBottom: bottom + 14 }]}>
+                {footer}
+              </View>
+            )}
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -94,8 +118,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 6 },
-  grabber: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.outlineVariant },
+  grabber: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outlineVariant,
+  },
   scroll: { flexGrow: 0 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 4 },
+  contentWithoutMessage: { paddingTop: 8 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 14 },
 }));

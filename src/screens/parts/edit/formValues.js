@@ -1,0 +1,31 @@
+function createFieldValues(part) {
+  return {
+    brand: part.brand ?? '',
+    partNumber: part.partNumber ?? '',
+    description: part.description ?? '',
+    category: part.categoryName ? { id: part.categoryId ?? null, name: part.categoryName } : null,
+    datasheetUrl: part.datasheetUrl ?? '',
+    photoPath: part.photoPath ?? null,
+    minimumQuantity: part.minimumQuantity ?? null,
+    retailerProductId: part.retailerProductId ?? null,
+    retailerUrl: part.retailerUrl ?? null,
+    sourceCloudId: part.sourceCloudId ?? null,
+  };
+}
+
+export function createFormValues(part) {
+  const stock = part.stock.map(({ binId, binName, quantity }) => ({
+    bin: { id: binId, name: binName },
+    quantity,
+  }));
+  return { id: part.id, ...createFieldValues(part), stock };
+}
+
+/**
+ * @param {object} [draft] Any part fields. `categoryName` without `categoryId` is found or created
+ *   on save. `stock` is `{ bin, quantity }[]`, by default one empty row for the default bin.
+ */
+export function createNewFormValues(draft = {}, unsortedBinName) {
+  const stock = draft.stock ?? [{ bin: { id: null, name: unsortedBinName }, quantity: 0 }];
+  return { id: null, ...createFieldValues(draft), stock };
+}

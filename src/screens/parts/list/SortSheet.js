@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
+import { setPreferences, usePreferences } from '../../../stores/preferencesStore';
+
+const SORT_FIELDS = ['partNumber', 'brand', 'category', 'description', 'quantity'];
+
+export function SortSheet({ onClose }) {
+  const { t } = useTranslation();
+  const sort = usePreferences((preferences) => preferences.partSort);
+  const changeSort = (changes) => setPreferences({ partSort: { ...sort, ...changes } });
+
+  return (
+    <ChoiceSheet
+      title={t('parts.sort.title')}
+      options={SORT_FIELDS.map((field) => ({ value: field, label: t(`parts.sort.${field}`) }))}
+      value={sort.field}
+      onChange={(field) => changeSort({ field })}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        options={[
+          { value: false, label: t('parts.sort.ascending') },
+          { value: true, label: t('parts.sort.descending') },
+        ]}
+        value={sort.isDescending}
+        onChange={(isDescending) => changeSort({ isDescending })}
+      />
+    </ChoiceSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { resolveBinId } from '../database/binRepository';
+import { ensureCategories } from '../database/categoryRepository';
+import { mergePartRows } from '../database/partMergeRepository';
+import { deletePartRows, loadPartIndex, savePart } from '../database/partRepository';
+import { findMatchingPart } from '../domain/matching';
+import { deleteUnusedPhotos } from './photos';
+
+/**
+ * Saves the part form in one transaction, creating its category or default bin if need be.
+ *
+ * @param {object} values The part's fields, with `category` as `{ id, name } | null` (a null id
+ *   finds or creates it by name) and `stock` as `{ bin: BinChoice, quantity }[]`.
+ * @returns {Promise<{ partId: string } | { matchingPart: object }>} A new part that matches an
+ *   existing one is saved only with `allowsDuplicate`.
+ */
+export function savePartForm({ database }, { values, allowsDuplicate = false }) {
+  return database.transaction(async (transaction) => {
+    if (!values.id && !allowsDuplicate) {
+      const match = findMatchingPart(await loadPartIndex(transaction, [values]), values);
+      if (match.kind !== 'none') return { matchingPart: match.part ?? match.parts[0] };
+    }
+
+    const stock = [];
+    for (const { bin, quantity } of values.stock) {
+      const isUntouchedDefaultRow = bin.id === null && quantity === 0;
+      if (!isUntouchedDefaultRow)
+        stock.push({ binId: await resolveBinId(transaction, bin), quantity });
+    }
+    const categoryId = await resolveCategoryId(transaction, values.category);
+    return { partId: await savePart(transaction, { ...values, categoryId, stock }) };
+  });
+}
+
+async function resolveCategoryId(transaction, category) {
+  if (!category) return null;
+  return category.id ?? (await ensureCategories(transaction, [category.name])).getId(category.name);
+}
+
+export async function deleteParts(services, partIds) {
+  await deleteUnusedPhotos(services, await deletePartRows(services.database, partIds));
+}
+
+export async function mergeParts(services, { sourcePartId, targetPartId }) {
+  const photoPaths = await mergePartRows(services.database, { sourcePartId, targetPartId });
+  await deleteUnusedPhotos(services, photoPaths);
+}

@@ -16,7 +16,7 @@ function matchesQuery(record, query) {
   return normalizeText(query)
     .split(/\s+/)
     .every((word) =>
-      /^[a-z0-9]{1,2}$/.test(word)
+      /^[\p{Ll}\p{N}]{1,2}$/u.test(word)
         ? segments.some((segment) => segment.startsWith(word))
         : text.includes(word),
     );

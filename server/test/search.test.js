@@ -5,7 +5,7 @@ const CATALOG = [
   { brand: 'Texas Instruments', partNumber: 'NE555P', category: 'Timers' },
   { brand: 'Espressif', partNumber: 'ESP32-WROOM-32E' },
   { brand: 'Würth', partNumber: 'C1', description: '10 µF capacitor' },
-  { partNumber: 'R1', description: 'Resistor 4.7kΩ ±5%' },
+  { partNumber: 'R1', description: 'Resistor 4.7kΩ ±5% 金属膜电阻器' },
   { partNumber: 'J_1', description: "Maker's header a\\b" },
 ];
 
@@ -35,6 +35,10 @@ test.for([
   ['ne', ['NE555P']],
   ['wr', ['ESP32-WROOM-32E']],
   ['xa', []],
+  ['4.7', ['R1']],
+  ['4,7', []],
+  ['qco', []],
+  ['电阻', ['R1']],
   ['%', ['R1']],
   ['5%', ['R1']],
   ['tex%ments', []],

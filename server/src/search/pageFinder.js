@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableName, like, sql } from 'drizzle-orm';
 import { PAGE_SIZE } from '../limits.js';
-import { parseSearchQuery } from './searchText.js';
+import { buildSearchPatterns } from './searchText.js';
 
 // A query that matches at least one row in this many is answered from the newest rows alone.
 const SCANNED_ROWS_PER_RESULT = 50;
@@ -51,15 +51,12 @@ export function createPageFinder(orm, table, columns) {
   }
 
   async function findRows({ query, offset, ownerId }) {
-    const { patterns, isIndexable } = parseSearchQuery(query);
+    const patterns = buildSearchPatterns(query);
     if (ownerId) {
       return ownedRowsQuery.execute({ ownerId, patterns, offset });
     }
     if (patterns.length === 0) {
       return allRowsQuery.execute({ offset });
-    }
-    if (!isIndexable) {
-      return recentRowsQuery.execute({ patterns, offset, scannedRows: MAX_SCANNED_ROWS });
     }
 
     const scannedRows = Math.min((offset + ROW_LIMIT) * SCANNED_ROWS_PER_RESULT, MAX_SCANNED_ROWS);

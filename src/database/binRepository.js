@@ -1,6 +1,6 @@
-import { MAX_BIN_NOTE_LENGTH } from '../constants/limits';
+import { binSchema } from '../domain/bin';
 import { splitSearchWords } from '../domain/text';
-import { createTextSchema, parseOrThrow } from '../domain/validation';
+import { parseOrThrow } from '../domain/validation';
 import { insertRows } from './batch';
 import {
   createNameColumns,
@@ -14,8 +14,6 @@ import { emptyBin } from './stockOperations';
  * @typedef {{ id: string | null, name: string }} BinChoice A null `id` stands for the default
  *   bin, which is created under `name` when stock first arrives in it.
  */
-
-const noteSchema = createTextSchema(MAX_BIN_NOTE_LENGTH);
 
 /** @returns {Promise<{ id, name, note, isUnsorted, partCount }[]>} In natural order. */
 export function listBins(database, { searchText = '' } = {}) {
@@ -56,7 +54,7 @@ export function createBin(database, { name, note }) {
     const bin = {
       id: transaction.createId(),
       name: await parseUniqueName(transaction, 'bin', { name }),
-      note: parseOrThrow(noteSchema, note ?? '') || null,
+      note: parseOrThrow(binSchema.shape.note, note),
     };
     await insertBins(transaction, [bin]);
     return bin;
@@ -77,7 +75,7 @@ export function updateBin(database, { id, name, note }) {
         columns.name_key,
         columns.sort_key,
         columns.search_text,
-        parseOrThrow(noteSchema, note ?? '') || null,
+        parseOrThrow(binSchema.shape.note, note),
         Date.now(),
         id,
       ],

@@ -1,7 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { createBin, getBin, getUnsortedBin, listBins } from '../database/binRepository';
+import {
+  createBin,
+  deleteBin,
+  ensureBins,
+  getBin,
+  getUnsortedBin,
+  listBins,
+  updateBin,
+} from '../database/binRepository';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 
 export function useBinList(searchText = '') {
@@ -21,6 +29,19 @@ export function useUnsortedBin() {
   return bin ?? { id: null, name: t('stock.unsorted') };
 }
 
-export function useCreateBin(options) {
-  return useLocalMutation(({ database }, bin) => createBin(database, bin), options);
+/** Creates a bin without an `id`, and returns it; updates one with. */
+export function useSaveBin(options) {
+  return useLocalMutation(
+    ({ database }, bin) => (bin.id ? updateBin(database, bin) : createBin(database, bin)),
+    options,
+  );
+}
+
+/** Takes the names, and leaves bins that already exist as they are. */
+export function useCreateBins() {
+  return useLocalMutation(({ database }, names) => ensureBins(database, names));
+}
+
+export function useDeleteBin() {
+  return useLocalMutation(({ database }, deletion) => deleteBin(database, deletion));
 }

@@ -1,6 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { createCategory, getCategory, listCategories } from '../database/categoryRepository';
+import {
+  createCategory,
+  deleteCategory,
+  getCategory,
+  listCategories,
+  updateCategory,
+} from '../database/categoryRepository';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 
 export function useCategoryList(searchText = '') {
@@ -15,6 +21,15 @@ export function useCategory(categoryId) {
   return useLocalQuery(['category', categoryId], (database) => getCategory(database, categoryId));
 }
 
-export function useCreateCategory(options) {
-  return useLocalMutation(({ database }, category) => createCategory(database, category), options);
+/** Creates a category without an `id`, and returns it; updates one with. */
+export function useSaveCategory(options) {
+  return useLocalMutation(
+    ({ database }, category) =>
+      category.id ? updateCategory(database, category) : createCategory(database, category),
+    options,
+  );
+}
+
+export function useDeleteCategory() {
+  return useLocalMutation(({ database }, categoryId) => deleteCategory(database, categoryId));
 }

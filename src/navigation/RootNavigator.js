@@ -1,9 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BinsScreen } from '../screens/bins/BinsScreen';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
 import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
 import { PartHistoryScreen } from '../screens/parts/PartHistoryScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,6 +19,9 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+      <Stack.Screen name={ROUTES.bins} component={BinsScreen} />
+      <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
+      <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       <Stack.Screen name={ROUTES.partCollection} component={PartCollectionScreen} />
       <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
       <Stack.Screen name={ROUTES.partHistory} component={PartHistoryScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { PartsScreen } from '../screens/parts/PartsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,11 @@ export function TabNavigator() {
         name={ROUTES.parts}
         component={PartsScreen}
         options={{ title: t('common.tabs.parts'), icon: 'hardware-chip' }}
+      />
+      <Tab.Screen
+        name={ROUTES.settings}
+        component={SettingsScreen}
+        options={{ title: t('common.tabs.settings'), icon: 'settings' }}
       />
     </Tab.Navigator>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBinList, useCreateBin } from '../../hooks/useBins';
+import { useBinList, useSaveBin } from '../../hooks/useBins';
 import { IconTile } from '../layout/IconTile';
 import { NamedRecordPickerSheet } from './NamedRecordPickerSheet';
 
@@ -20,7 +20,7 @@ export function BinPickerSheet({ title, ...props }) {
       searchText={searchText}
       onSearchTextChange={setSearchText}
       query={useBinList(searchText)}
-      creation={useCreateBin()}
+      creation={useSaveBin()}
       renderLeading={() => <IconTile icon="file-tray-outline" />}
       {...props}
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCategoryList, useCreateCategory } from '../../hooks/useCategories';
+import { useCategoryList, useSaveCategory } from '../../hooks/useCategories';
 import { CheckMark } from '../controls/CheckMark';
 import { ListRow } from '../layout/ListRow';
 import { CategoryTile } from '../parts/CategoryTile';
@@ -35,7 +35,7 @@ export function CategoryPickerSheet({ selectedId, onSelect, onClose }) {
       searchText={searchText}
       onSearchTextChange={setSearchText}
       query={useCategoryList(searchText)}
-      creation={useCreateCategory()}
+      creation={useSaveCategory()}
       renderLeading={({ icon, color }) => <CategoryTile icon={icon} color={color} size={42} />}
       firstRow={uncategorisedRow}
       selectedId={selectedId}

@@ -13,12 +13,13 @@ export function ConfirmSheet({
   isConfirmDisabled = false,
   onConfirm,
   onClose,
+  onCancel = onClose,
   ...props
 }) {
   const { t } = useTranslation();
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}

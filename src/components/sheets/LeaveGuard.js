@@ -1,15 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /**
  * Asks before the screen is left while `isActive`, by button, gesture or Android's back. After a
  * save, call `ref.current.release()` and then navigate. Other props replace the sheet's texts.
  */
 export function LeaveGuard({ ref, isActive, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isReleasedRef = useRef(false);
   const [pendingAction, setPendingAction] = useState(null);
@@ -27,12 +25,7 @@ export function LeaveGuard({ ref, isActive, ...props }) {
 
   if (!pendingAction) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
+    <DiscardSheet
       onConfirm={() => {
         setPendingAction(null);
         navigation.dispatch(pendingAction);

@@ -10,6 +10,7 @@ import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useExportParts } from '../../hooks/useExport';
 import { useInventoryCounts } from '../../hooks/usePartList';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { ROUTES } from '../../navigation/routes';
 import { createPartListStore } from '../../stores/partListStore';
 import { PartBrowser } from './list/PartBrowser';
 import { PartsEmptyState } from './list/PartsEmptyState';
@@ -53,6 +54,16 @@ export function PartsScreen({ navigation }) {
       icon: 'grid-outline',
       label: t('parts.menu.exportAll'),
       onPress: () => exportParts.mutate({}),
+    },
+    {
+      icon: 'file-tray-stacked-outline',
+      label: t('bins.title'),
+      onPress: () => navigation.navigate(ROUTES.bins),
+    },
+    {
+      icon: 'pricetags-outline',
+      label: t('categories.title'),
+      onPress: () => navigation.navigate(ROUTES.categories),
     },
   ];
 

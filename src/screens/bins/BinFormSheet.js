@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../components/fields/TextField';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { binSchema } from '../../domain/bin';
+import { useSaveBin } from '../../hooks/useBins';
+import { useNameErrorHandler } from '../../hooks/useNameErrorHandler';
+
+/** Edits `bin`, or creates a bin without one. */
+export function BinFormSheet({ bin, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { name: bin?.name ?? '', note: bin?.note ?? '' },
+    mode: 'onTouched',
+    resolver: zodResolver(binSchema),
+  });
+  const saveBin = useSaveBin({ onError: useNameErrorHandler(form), onSuccess: onClose });
+  const submit = form.handleSubmit((values) => saveBin.mutate({ ...values, id: bin?.id }));
+
+  return (
+    <FormSheet
+      title={t(bin ? 'bins.edit.title' : 'bins.single.label')}
+      confirmLabel={t('common.save')}
+      isDirty={form.formState.isDirty}
+      isLoading={saveBin.isPending}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('bins.edit.name')}
+        placeholder={t('bins.edit.namePlaceholder')}
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('note')}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('bins.edit.note')}
+        placeholder={t('bins.edit.notePlaceholder')}
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
+  );
+}

@@ -11,12 +11,10 @@ const latestFileName = fileNames
   .at(-1);
 const snapshot = JSON.parse(await readFile(new URL(latestFileName, SNAPSHOT_DIRECTORY), 'utf8'));
 
-// Set first: on an apparent rename drizzle-kit prompts, and without a terminal never returns.
-process.exitCode = 1;
+// On an apparent rename drizzle-kit prompts, or throws without a terminal, which also fails.
 const statements = await generateMigration(snapshot, generateDrizzleJson(schema));
-if (statements.length === 0) {
-  process.exitCode = 0;
-} else {
+if (statements.length > 0) {
   console.error('The schema differs from the migrations. Run `npm run generate:migration`.');
   console.error(statements.join('\n'));
+  process.exitCode = 1;
 }

@@ -3,7 +3,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DomainError } from '../../src/domain/DomainError';
-import { createTestTranslator } from '../testing/createTestTranslator';
+import { getErrorMessage } from '../../src/i18n/errorMessage';
+import { i18n } from '../../src/i18n/i18n';
 import { inspectCsvContent } from './inspectCsvContent';
 
 const USAGE = `Usage: npm run --silent inspect:csv -- FILE [options]
@@ -18,8 +19,6 @@ const OPTIONS = {
   encoding: { type: 'string' },
   decimal: { type: 'string' },
 };
-
-const t = createTestTranslator();
 
 // npm runs scripts in the project's root, and names the caller's directory in INIT_CWD.
 const resolvePath = (filePath) => path.resolve(process.env.INIT_CWD ?? '', filePath);
@@ -46,6 +45,6 @@ async function runCommand() {
 
 runCommand().catch((error) => {
   const isRefusal = error instanceof DomainError;
-  console.error(isRefusal ? t(error.code.replace('.', '.errors.'), error.details) : error.message);
+  console.error(isRefusal ? getErrorMessage(i18n.t, error) : error.message);
   process.exitCode = 1;
 });

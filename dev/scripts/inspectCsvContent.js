@@ -2,12 +2,12 @@ import { openDatabase } from '../../src/database/openDatabase';
 import { listPartIds } from '../../src/database/partListRepository';
 import { summarizePlan } from '../../src/domain/csv/importPlanner';
 import { findAmbiguousQuantity } from '../../src/domain/csv/importSettings';
+import { i18n } from '../../src/i18n/i18n';
 import { exportParts } from '../../src/services/exportParts';
 import { createTestServices } from '../testing/createTestServices';
-import { createTestTranslator } from '../testing/createTestTranslator';
 import { importCsv, listImportedParts } from '../testing/importCsv';
 
-const t = createTestTranslator();
+const { t } = i18n;
 
 function describeMapping({ headers }, mapping) {
   return Object.fromEntries(

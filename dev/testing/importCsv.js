@@ -1,6 +1,5 @@
 import { forEachExportPart } from '../../src/database/exportRepository';
-import { hasIdentityColumn, suggestSettings } from '../../src/domain/csv/importSettings';
-import { createTable } from '../../src/domain/csv/readCsv';
+import { createImportDraft, hasIdentityColumn } from '../../src/domain/csv/importSettings';
 import { DomainError } from '../../src/domain/DomainError';
 import { importParts } from '../../src/services/importParts';
 import { planImport, readImportFile } from '../../src/services/planImport';
@@ -17,8 +16,8 @@ export async function planCsv(services, content, { encoding, decimalSeparator, .
   const file = await readImportFile(services, { uri, name, encoding });
   if (file.headerIndex === null) throw new DomainError('import.noHeader', 'no header row found');
 
-  const table = createTable(file, file.headerIndex);
-  const settings = { ...suggestSettings(table, options), ...options };
+  const { table, settings: suggestedSettings } = createImportDraft(file, options);
+  const settings = { ...suggestedSettings, ...options };
   settings.decimalSeparator = decimalSeparator ?? settings.decimalSeparator;
   if (!hasIdentityColumn(settings.mapping)) {
     throw new DomainError('import.noIdentityColumn', 'partNumber and description are unmapped');

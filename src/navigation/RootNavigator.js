@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BinsScreen } from '../screens/bins/BinsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
 import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
@@ -26,6 +27,7 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
       <Stack.Screen name={ROUTES.partHistory} component={PartHistoryScreen} />
       <Stack.Screen name={ROUTES.partEdit} component={PartEditScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name={ROUTES.import} component={ImportScreen} options={FORM_OPTIONS} />
     </Stack.Navigator>
   );
 }

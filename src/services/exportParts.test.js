@@ -2,10 +2,10 @@ import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
 
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { createTestTranslator } from '../../dev/testing/createTestTranslator';
 import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
 import { openDatabase } from '../database/openDatabase';
 import { listPartIds } from '../database/partListRepository';
+import { i18n } from '../i18n/i18n';
 import { exportParts } from './exportParts';
 
 const INVENTORY_CSV = `Brand,MPN,Category,Description,Datasheet,Bin,Qty
@@ -14,7 +14,7 @@ Acme,R-100,,,,"A2, top (left)",5
 ,0603,,,,B2,0
 ,,,Felt,,,`;
 
-const t = createTestTranslator();
+const { t } = i18n;
 
 async function createServices(content) {
   const services = createTestServices();

@@ -41,8 +41,7 @@ async function forEachInBatches(items, visitItem) {
 /**
  * Validates each row and matches it against the inventory. It writes nothing.
  *
- * @param {{ file: object, table: object, settings: { mapping: Record<string, number[]>,
- *   decimalSeparator: '.' | ',', acceptsPossibleMatches?: boolean, isPartsList?: boolean } }} options
+ * @param {{ file: object, table: object, settings: object }} draft See `createImportDraft`.
  * @returns {Promise<import('../domain/csv/importPlanner').ImportPlan & { fileName: string,
  *   contentHash: string, previousImport: { operationId: string, createdAt: number } | null }>}
  */

@@ -8,8 +8,10 @@ import { getFieldsToFill } from '../part';
  *   has its blank fields filled from `rows`, and an `id` unless it is new.
  *
  * @typedef {import('./parseRow').ParsedRow & {
- *   status: 'new' | 'existing' | 'repeated' | 'skipped', target?: object, possibleMatch?: object
- * }} PlannedRow `target` is the item's part. `possibleMatch` is set whether accepted or not.
+ *   status: 'new' | 'existing' | 'repeated' | 'skipped', target?: object,
+ *   firstRowNumber?: number, possibleMatch?: object
+ * }} PlannedRow `target` and `firstRowNumber` are those of the row's item. `possibleMatch` is set
+ *   whether it is accepted or not.
  */
 
 /**
@@ -62,7 +64,8 @@ export function createImportPlanner({ partIndex, acceptsPossibleMatches, isParts
 
     const matchedStatus = item.isNew ? 'repeated' : 'existing';
     const status = target ? matchedStatus : 'new';
-    const plannedRow = { ...row, status, target: item.part, possibleMatch };
+    const firstRowNumber = (item.rows[0] ?? row).rowNumber;
+    const plannedRow = { ...row, status, target: item.part, firstRowNumber, possibleMatch };
     item.rows.push(plannedRow);
     plan.rows.push(plannedRow);
   }

@@ -1,18 +1,35 @@
 import { getColumnValues } from './cells';
 import { getDefaultDecimalSeparator, isAmbiguousQuantity } from './parseQuantity';
+import { createTable } from './readCsv';
 import { suggestMapping } from './suggestMapping';
 
 const PARTS_LIST_FIELDS = ['partNumber', 'brand', 'description', 'quantity'];
 
-/** Returns `{ mapping, decimalSeparator }`. A project's parts list maps fewer fields. */
-export function suggestSettings(table, { isPartsList = false } = {}) {
+// A project's parts list maps fewer fields.
+function suggestSettings(table, isPartsList) {
   const entries = Object.entries(suggestMapping(table)).filter(
     ([field]) => !isPartsList || PARTS_LIST_FIELDS.includes(field),
   );
   return {
     mapping: Object.fromEntries(entries),
     decimalSeparator: getDefaultDecimalSeparator(table.delimiter),
+    acceptsPossibleMatches: false,
+    isPartsList,
   };
+}
+
+/**
+ * What the mapping step edits. With a null `headerIndex` the draft has no `table` or `settings`.
+ *
+ * @param {object} file A result of `readCsv`.
+ * @returns {{ file: object, headerIndex: number | null, table?: object, settings?: {
+ *   mapping: Record<string, number[]>, decimalSeparator: '.' | ',',
+ *   acceptsPossibleMatches: boolean, isPartsList: boolean } }}
+ */
+export function createImportDraft(file, { headerIndex = file.headerIndex, isPartsList = false }) {
+  if (headerIndex === null) return { file, headerIndex };
+  const table = createTable(file, headerIndex);
+  return { file, headerIndex, table, settings: suggestSettings(table, isPartsList) };
 }
 
 export function hasIdentityColumn(mapping) {

@@ -1,4 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
 
 /** The ways to add parts, in the "+" menu and the empty state. Texts are under `parts.sources`. */
-export const PART_SOURCES = [{ name: 'manual', icon: 'create-outline', route: ROUTES.partEdit }];
+export const PART_SOURCES = [
+  { name: 'manual', icon: 'create-outline', route: ROUTES.partEdit },
+  { name: 'import', icon: 'document-text-outline', route: ROUTES.import },
+];

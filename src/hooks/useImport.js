@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { createImportDraft } from '../domain/csv/importSettings';
+import { importParts } from '../services/importParts';
+import { planImport, readImportFile } from '../services/planImport';
+import { undoImport } from '../services/undoImport';
+import { useLocalMutation, useTask } from './useLocalData';
+
+// These errors need more than a snackbar's few seconds, so the screen shows `error` in a banner.
+const INLINE_ERROR_OPTIONS = { onError: () => {} };
+
+/** Resolves to `{ uri, name }`, or to null when the user cancels. */
+export function usePickImportFile(options) {
+  return useTask(({ documentPicker }) => documentPicker.pickFile(), options);
+}
+
+/** Takes `{ uri, name, encoding? }` and resolves to an import draft. */
+export function useReadImportFile({ isPartsList, ...options }) {
+  return useTask(
+    async (services, file) =>
+      createImportDraft(await readImportFile(services, file), { isPartsList }),
+    { ...INLINE_ERROR_OPTIONS, ...options },
+  );
+}
+
+/** Takes an import draft and resolves to its plan. */
+export function usePlanImport(options) {
+  return useTask(({ database }, draft) => planImport(database, draft), options);
+}
+
+/** Takes `{ plan, defaultBin }`. The mutation also has `progress`, 0..1. */
+export function useApplyImport() {
+  const [progress, setProgress] = useState(0);
+  const mutation = useLocalMutation(({ database }, { plan, defaultBin }) => {
+    setProgress(0);
+    return importParts(database, { plan, defaultBin, onProgress: setProgress });
+  }, INLINE_ERROR_OPTIONS);
+  return { ...mutation, progress };
+}
+
+/** Takes the import's operation id. */
+export function useUndoImport() {
+  return useLocalMutation(
+    ({ database }, operationId) => undoImport(database, operationId),
+    INLINE_ERROR_OPTIONS,
+  );
+}

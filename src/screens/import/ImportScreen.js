@@ -1,0 +1,117 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { LeaveGuard } from '../../components/sheets/LeaveGuard';
+import { useServices } from '../../context/ServicesContext';
+import { useUnsortedBin } from '../../hooks/useBins';
+import { useApplyImport, usePlanImport } from '../../hooks/useImport';
+import { MappingStep } from './mapping/MappingStep';
+import { PickStep } from './PickStep';
+import { PreviewStep } from './preview/PreviewStep';
+import { ProgressStep } from './ProgressStep';
+import { StepIndicator } from './StepIndicator';
+import { SummaryStep } from './SummaryStep';
+
+export function ImportScreen({ route }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const projectId = route.params?.projectId;
+  const isPartsList = Boolean(projectId);
+  const [draft, setDraft] = useState(null);
+  const [plan, setPlan] = useState(null);
+  const [chosenBin, setChosenBin] = useState(null);
+  const unsortedBin = useUnsortedBin();
+  const defaultBin = chosenBin ?? unsortedBin;
+  const planning = usePlanImport({ onSuccess: setPlan });
+  const applying = useApplyImport(projectId);
+  // A second tap can arrive before the render that replaces the button.
+  const isApplyingRef = useRef(false);
+
+  // A running transaction cannot be cancelled, and its summary holds the only Undo.
+  usePreventRemove(applying.isPending, () => {});
+
+  function previewDraft(nextDraft) {
+    setDraft(nextDraft);
+    planning.mutate(nextDraft);
+  }
+
+  function returnToMapping() {
+    applying.reset();
+    setPlan(null);
+  }
+
+  function applyPlan() {
+    if (isApplyingRef.current) return;
+    isApplyingRef.current = true;
+    applying.mutate(
+      { plan, defaultBin },
+      {
+        onSuccess: () => haptics.playSuccess(),
+        onError: () => haptics.playError(),
+        onSettled: () => {
+          isApplyingRef.current = false;
+        },
+      },
+    );
+  }
+
+  function renderStep() {
+    if (!draft) return <PickStep isPartsList={isPartsList} onRead={setDraft} />;
+    if (!plan) {
+      return (
+        <MappingStep
+          draft={draft}
+          isPartsList={isPartsList}
+          defaultBin={defaultBin}
+          isPlanning={planning.isPending}
+          onChange={setDraft}
+          onDefaultBinChange={setChosenBin}
+          onPreview={() => previewDraft(draft)}
+          onBack={() => setDraft(null)}
+        />
+      );
+    }
+    if (applying.isPending) return <ProgressStep plan={plan} progress={applying.progress} />;
+    if (applying.isSuccess) {
+      return (
+        <SummaryStep
+          plan={plan}
+          result={applying.data}
+          isPartsList={isPartsList}
+          onRestart={returnToMapping}
+        />
+      );
+    }
+    return (
+      <PreviewStep
+        plan={plan}
+        settings={draft.settings}
+        defaultBin={defaultBin}
+        error={applying.error}
+        isPlanning={planning.isPending}
+        onSettingsChange={(settings) => previewDraft({ ...draft, settings })}
+        onImport={applyPlan}
+        onBack={returnToMapping}
+      />
+    );
+  }
+
+  const isUnconfirmed = !applying.isPending && !applying.isSuccess;
+  return (
+    <Screen>
+      <Header isModal title={t(isPartsList ? 'import.partsListTitle' : 'import.title')} />
+      {isUnconfirmed && <StepIndicator step={plan ? 3 : draft ? 2 : 1} />}
+      {renderStep()}
+      <LeaveGuard
+        isActive={Boolean(draft) && isUnconfirmed}
+        title={t('import.leave.title')}
+        message={t('import.leave.message')}
+        confirmLabel={t('import.leave.confirm')}
+        cancelLabel={t('import.leave.cancel')}
+      />
+    </Screen>
+  );
+}

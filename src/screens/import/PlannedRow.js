@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/feedback/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { getPartTitle } from '../../domain/part';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const STATUS_APPEARANCES = {
+  new: { icon: 'sparkles-outline', color: 'success' },
+  existing: { icon: 'add-circle-outline', color: 'link' },
+  repeated: { icon: 'add-circle-outline', color: 'link' },
+  linked: { icon: 'link-outline', color: 'success' },
+  unlinked: { icon: 'ellipse-outline', color: 'onSurfaceVariant' },
+  skipped: { icon: 'close-circle-outline', color: 'error' },
+};
+const PARTS_LIST_STATUSES = { new: 'unlinked', existing: 'linked' };
+
+export const getPartName = (part) => [part.brand, getPartTitle(part)].filter(Boolean).join(' ');
+
+function getDetails({ brand, partNumber, description, categoryName }) {
+  return [partNumber && description, brand, categoryName].filter(Boolean).join(' · ');
+}
+
+/** A row of the file with what the import does with it. */
+export function PlannedRow({ row, defaultBin, isPartsList = false }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { part, problem, target, possibleMatch } = row;
+  const status = (isPartsList && PARTS_LIST_STATUSES[row.status]) || row.status;
+  const { icon, color } = STATUS_APPEARANCES[status];
+  const details = part ? getDetails(part) : '';
+  const binNames = isPartsList
+    ? []
+    : (row.stock ?? []).map((entry) => entry.binName || defaultBin.name);
+
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="caption">{t('import.row', { rowNumber: row.rowNumber })}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {row.label}
+        </Text>
+        {details !== '' && (
+          <Text variant="secondary" numberOfLines={1}>
+            {details}
+          </Text>
+        )}
+        <View style={styles.status}>
+          <Icon name={icon} size={14} color={color} style={styles.statusIcon} />
+          <Text variant="caption" color={color} numberOfLines={4} style={styles.statusText}>
+            {t(`import.preview.status.${status}`, {
+              part: target && getPartName(target),
+              rowNumber: row.firstRowNumber,
+              reason: problem && t(`import.rowProblems.${problem.name}`, problem.details),
+            })}
+          </Text>
+        </View>
+        {row.status === 'new' && possibleMatch && (
+          <Text variant="caption" color="link">
+            {t('import.preview.possibleMatch', { part: getPartName(possibleMatch) })}
+          </Text>
+        )}
+      </View>
+      {part && (
+        <View style={styles.stock}>
+          <Text variant="header">{formatNumber(row.quantity)}</Text>
+          {binNames.length > 0 && <Badge icon="file-tray-outline" label={binNames.join(', ')} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  texts: { flex: 1, gap: 1 },
+  status: { flexDirection: 'row', gap: 5, paddingTop: 2 },
+  statusIcon: { paddingTop: 1 },
+  statusText: { flex: 1 },
+  stock: { maxWidth: '36%', alignItems: 'flex-end', gap: 3 },
+});

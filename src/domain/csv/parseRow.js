@@ -42,7 +42,9 @@ function findLayoutProblem(cells, headers, { partNumber, description }) {
   if (headers.every((header, index) => header === (cells[index] ?? ''))) {
     return { name: 'repeatedHeader' };
   }
-  if (TOTAL_LABEL.test(partNumber + description)) return { name: 'totalRow' };
+  const identity = partNumber + description;
+  const labels = identity ? [identity] : cells;
+  if (labels.some((label) => TOTAL_LABEL.test(label))) return { name: 'totalRow' };
   return null;
 }
 

@@ -8,7 +8,7 @@ import { getPartTitle } from '../../domain/part';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const STATUS_APPEARANCES = {
-  new: { icon: 'sparkles-outline', color: 'success' },
+  new: { icon: 'checkmark-circle-outline', color: 'success' },
   existing: { icon: 'add-circle-outline', color: 'link' },
   repeated: { icon: 'add-circle-outline', color: 'link' },
   linked: { icon: 'link-outline', color: 'success' },
@@ -38,7 +38,6 @@ export function PlannedRow({ row, defaultBin, isPartsList = false }) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="caption">{t('import.row', { rowNumber: row.rowNumber })}</Text>
         <Text variant="rowTitle" numberOfLines={2}>
           {row.label}
         </Text>
@@ -48,6 +47,9 @@ export function PlannedRow({ row, defaultBin, isPartsList = false }) {
           </Text>
         )}
         <View style={styles.status}>
+          <Text variant="caption" style={styles.rowNumber}>
+            {t('import.row', { rowNumber: row.rowNumber })}
+          </Text>
           <Icon name={icon} size={14} color={color} style={styles.statusIcon} />
           <Text variant="caption" color={color} numberOfLines={4} style={styles.statusText}>
             {t(`import.preview.status.${status}`, {
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   texts: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', gap: 5, paddingTop: 2 },
+  rowNumber: { paddingRight: 3 },
   statusIcon: { paddingTop: 1 },
   statusText: { flex: 1 },
   stock: { maxWidth: '36%', alignItems: 'flex-end', gap: 3 },

@@ -110,6 +110,7 @@ export function PreviewStep({
             label={t('common.back')}
             disabled={isPlanning}
             onPress={onBack}
+            style={styles.backAction}
           />
           <Button
             label={
@@ -130,5 +131,6 @@ export function PreviewStep({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 10 },
+  backAction: { minWidth: '28%' },
   mainAction: { flex: 1 },
 });

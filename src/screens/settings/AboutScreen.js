@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CommunityRules } from '../../components/CommunityRules';
 import { Card, RowCard } from '../../components/layout/Card';
 import { Header } from '../../components/layout/Header';
 import { ListRow } from '../../components/layout/ListRow';
@@ -43,6 +44,11 @@ export function AboutScreen() {
                 {t(`settings.about.privacy.${topic}`)}
               </Text>
             ))}
+          </Card>
+        </Section>
+        <Section title={t('settings.about.rulesTitle')}>
+          <Card>
+            <CommunityRules />
           </Card>
         </Section>
         <Section title={t('settings.about.helpTitle')}>

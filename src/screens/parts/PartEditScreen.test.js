@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createPart, openTestServices } from '../../../dev/testing/inventory';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+let services;
+let user;
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => user.press(await findButton(name));
+const pasteText = async (label, text) => user.paste(await screen.findByLabelText(label), text);
+
+beforeEach(async () => {
+  services = await openTestServices();
+  await createPart(services.database, {
+    brand: 'Texas Instruments',
+    partNumber: 'NE555P',
+    stock: { A1: 5 },
+  });
+  ({ user } = await renderApp({ services }));
+  await pressButton('Add a part');
+  await pressButton(/^Manual/);
+});
+
+test('saving an empty form asks for a part number or description', async () => {
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a part number or a description')).toBeOnTheScreen();
+});
+
+test('a datasheet without a scheme shows its error on blur', async () => {
+  await pasteText('Datasheet', 'bc547.pdf');
+
+  expect(await screen.findByText('Start the link with http:// or https://')).toBeOnTheScreen();
+});
+
+test('a brand suggestion completes the brand', async () => {
+  await pasteText('Brand', 'tex');
+
+  await pressButton('Texas Instruments');
+
+  expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Texas Instruments');
+});
+
+test('saving a part that exists offers to open that part', async () => {
+  await pasteText('Part number', 'ne555p');
+  await pressButton('Save');
+
+  await pressButton('Open it');
+
+  expect(await screen.findByLabelText('5 on hand')).toBeOnTheScreen();
+});
+
+test('closing an edited form asks first', async () => {
+  await pasteText('Part number', 'BC547B');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a failed save keeps what was typed', async () => {
+  await pasteText('Part number', 'BC547B');
+  services.sqlite.failAtWrite(1);
+
+  await pressButton('Save');
+
+  await screen.findByText(/storage is full/);
+  expect(screen.getByLabelText('Part number')).toHaveDisplayValue('BC547B');
+});
+
+test('discarding the form deletes its photo files', async () => {
+  services.photoPicker.setNextPhotos(['pixels']);
+  await pressButton('Camera');
+  await findButton('Remove');
+  await pressButton('Close');
+
+  await pressButton('Discard');
+
+  await waitFor(async () => expect(await services.fileStore.listFiles('photos')).toEqual([]));
+});
+
+test('a full disk while saving a photo is explained', async () => {
+  services.photoPicker.setNextPhotos(['pixels']);
+  services.fileStore.setDiskFull(true);
+
+  await pressButton('Library');
+
+  expect(await screen.findByText(/The photo couldn't be saved/)).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createPart,
+  getBinId,
+  getStockByBinName,
+  openTestServices,
+} from '../../../dev/testing/inventory';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+let services;
+let timerPartId;
+
+beforeEach(async () => {
+  services = await openTestServices();
+  timerPartId = await createPart(services.database, {
+    partNumber: 'NE555P',
+    category: 'ICs',
+    stock: { A1: 5, B2: 3 },
+  });
+  await createPart(services.database, { partNumber: 'BC547B', stock: { A1: 1 } });
+});
+
+const findButton = (name) => screen.findByRole('button', { name });
+const expectNoButton = (name) =>
+  waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+
+test('a row shows the total of all its bins', async () => {
+  await renderApp({ services });
+
+  expect(await findButton('NE555P, ICs, 8 on hand, A1 +1')).toBeOnTheScreen();
+});
+
+test('a search without matches offers to show all parts', async () => {
+  const { user } = await renderApp({ services });
+  await user.type(await screen.findByLabelText(/Search parts/), 'zz');
+
+  await user.press(await findButton('Show all parts'));
+
+  expect(await findButton(/^BC547B/)).toBeOnTheScreen();
+});
+
+test('a category chip hides the other parts', async () => {
+  const { user } = await renderApp({ services });
+
+  await user.press(await screen.findByRole('radio', { name: 'ICs 1' }));
+
+  await expectNoButton(/^BC547B/);
+});
+
+test('deleting all selected parts shows the empty state', async () => {
+  const { user } = await renderApp({ services });
+  await user.longPress(await findButton(/^NE555P/));
+  await user.press(await findButton('Select all'));
+  await screen.findByText('2 selected');
+  await user.press(await findButton('Delete'));
+  await screen.findByText('Delete 2 parts?');
+
+  await user.press(await findButton('Delete'));
+
+  expect(await screen.findByText('No parts yet')).toBeOnTheScreen();
+});
+
+test('Move to bin gathers the stock of the selected parts', async () => {
+  await getBinId(services.database, 'C3');
+  const { user } = await renderApp({ services });
+  await user.longPress(await findButton(/^NE555P/));
+  await user.press(await findButton('Move to bin'));
+
+  await user.press(await findButton(/^C3/));
+
+  await screen.findByText('Moved 1 part to C3');
+  expect(await getStockByBinName(services.database, timerPartId)).toEqual({ C3: 8 });
+});
+
+test('Set category can create the category', async () => {
+  const { user } = await renderApp({ services });
+  await user.longPress(await findButton(/^BC547B/));
+  await user.press(await findButton('Set category'));
+  await user.type(await screen.findByLabelText('Search or name a new category'), 'NPN');
+
+  await user.press(await findButton('New category “NPN”'));
+
+  expect(await findButton(/^BC547B, NPN/)).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '../../../App';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+
+test('a database from a newer version asks for an update', async () => {
+  const services = createTestServices();
+  await (await services.sqlite.open()).execAsync('PRAGMA user_version = 999');
+
+  render(<App services={services} />);
+
+  expect(await screen.findByText('Update Tinkertray')).toBeOnTheScreen();
+});
+
+test('a failed start can be retried', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.sqlite, 'open').mockRejectedValueOnce(new Error('database is locked'));
+  render(<App services={services} />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('No parts yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,126 @@
+import { createPart, getStockByBinName, openTestServices } from '../../dev/testing/inventory';
+import { listBins } from '../database/binRepository';
+import { getPart } from '../database/partRepository';
+import { getProject, saveProject } from '../database/projectRepository';
+import { listStockHistory } from '../database/stockHistoryRepository';
+import { mergeParts, savePartForm } from './parts';
+
+const UNSORTED_BIN = { id: null, name: 'Unsorted' };
+const FORM_VALUES = {
+  id: null,
+  brand: '',
+  partNumber: 'R-100',
+  description: '',
+  category: null,
+  stock: [],
+};
+
+let services;
+let database;
+
+beforeEach(async () => {
+  services = await openTestServices();
+  ({ database } = services);
+});
+
+describe('saving the form', () => {
+  const saveForm = (changes, options) =>
+    savePartForm(services, { values: { ...FORM_VALUES, ...changes }, ...options });
+
+  test('puts stock without a chosen bin in Unsorted', async () => {
+    const { partId } = await saveForm({ stock: [{ bin: UNSORTED_BIN, quantity: 4 }] });
+
+    expect(await getStockByBinName(database, partId)).toEqual({ Unsorted: 4 });
+  });
+
+  test('creates no bin for the untouched default row', async () => {
+    await saveForm({ stock: [{ bin: UNSORTED_BIN, quantity: 0 }] });
+
+    expect(await listBins(database)).toEqual([]);
+  });
+
+  test('creates a category that is given by name', async () => {
+    const { partId } = await saveForm({ category: { id: null, name: 'Resistors' } });
+
+    expect((await getPart(database, partId)).categoryName).toBe('Resistors');
+  });
+
+  test('returns the matching part instead of saving a duplicate', async () => {
+    const partId = await createPart(database, { partNumber: 'r-100' });
+
+    expect(await saveForm({})).toMatchObject({ matchingPart: { id: partId } });
+  });
+
+  test('saves a duplicate when that is allowed', async () => {
+    await createPart(database, { partNumber: 'R-100' });
+
+    expect(await saveForm({}, { allowsDuplicate: true })).toEqual({ partId: expect.any(String) });
+  });
+});
+
+describe('merging', () => {
+  let partIds;
+
+  beforeEach(async () => {
+    partIds = {
+      targetPartId: await createPart(database, { partNumber: 'NE555P', stock: { A1: 5 } }),
+      sourcePartId: await createPart(database, {
+        partNumber: '555',
+        brand: 'TI',
+        stock: { A1: 1, B2: 2 },
+      }),
+    };
+  });
+
+  test('adds up the stock of both parts', async () => {
+    await mergeParts(services, partIds);
+
+    expect(await getStockByBinName(database, partIds.targetPartId)).toEqual({ A1: 6, B2: 2 });
+  });
+
+  test('keeps the history of both parts', async () => {
+    await mergeParts(services, partIds);
+
+    const history = await listStockHistory(database, { partId: partIds.targetPartId, limit: 10 });
+    expect(history.map((entry) => entry.delta)).toEqual([2, 1, 5]);
+  });
+
+  test('fills blank fields and overwrites none', async () => {
+    await mergeParts(services, partIds);
+
+    expect(await getPart(database, partIds.targetPartId)).toMatchObject({
+      brand: 'TI',
+      partNumber: 'NE555P',
+    });
+  });
+
+  test('removes the source part', async () => {
+    await mergeParts(services, partIds);
+
+    expect(await getPart(database, partIds.sourcePartId)).toBeNull();
+  });
+
+  test('joins the lines of a project that needs both parts', async () => {
+    const lines = [
+      { partId: partIds.targetPartId, requiredQty: 3 },
+      { partId: partIds.sourcePartId, requiredQty: 4 },
+    ];
+    const projectId = await saveProject(database, { title: 'Synth', lines });
+
+    await mergeParts(services, partIds);
+
+    expect((await getProject(database, projectId)).lines).toMatchObject([
+      { partId: partIds.targetPartId, requiredQty: 7 },
+    ]);
+  });
+
+  test('is refused whole when a bin would hold too many', async () => {
+    const sourcePartId = await createPart(database, { stock: { A1: 999_999 } });
+
+    await expect(mergeParts(services, { ...partIds, sourcePartId })).rejects.toMatchObject({
+      code: 'stock.aboveMaximum',
+    });
+
+    expect(await getStockByBinName(database, sourcePartId)).toEqual({ A1: 999_999 });
+  });
+});

@@ -63,5 +63,6 @@ function ScannerView({ isTorchOn, onScan, style }) {
 }
 
 export function createBarcodeScanner({ isCameraDenied }) {
-  return { requestPermission: async () => !isCameraDenied, ScannerView };
+  const hasPermission = async () => !isCameraDenied;
+  return { requestPermission: hasPermission, hasPermission, ScannerView };
 }

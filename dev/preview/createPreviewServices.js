@@ -22,7 +22,7 @@ async function doNothing() {}
 
 /**
  * Builds the `services` prop for the browser. `searchParams` may hold `camera=denied`,
- * `photos=denied` and `apiUrl=<address>`.
+ * `photos=denied`, `link=<the URL that launches the app>` and `apiUrl=<address>`.
  */
 export async function createPreviewServices(searchParams) {
   const isCameraDenied = searchParams.get('camera') === 'denied';
@@ -68,6 +68,10 @@ export async function createPreviewServices(searchParams) {
       },
       async openMail(address) {
         showSystemDialog('Mail', address);
+      },
+      subscribeToLinks(listener) {
+        if (searchParams.has('link')) listener(searchParams.get('link'));
+        return () => {};
       },
       hideSplashScreen: doNothing,
       keepScreenAwake: () => () => {},

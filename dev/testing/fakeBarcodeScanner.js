@@ -18,6 +18,7 @@ export function createFakeBarcodeScanner() {
 
   return {
     requestPermission: async () => isPermissionGranted,
+    hasPermission: async () => isPermissionGranted,
     ScannerView,
 
     async scanPayload(payload) {

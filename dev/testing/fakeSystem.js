@@ -1,4 +1,5 @@
 export function createFakeSystem() {
+  const linkListeners = new Set();
   const system = {
     openSettingsCount: 0,
     openedMailAddresses: [],
@@ -10,6 +11,15 @@ export function createFakeSystem() {
     },
     async openMail(address) {
       system.openedMailAddresses.push(address);
+    },
+    subscribeToLinks(listener) {
+      linkListeners.add(listener);
+      return () => {
+        linkListeners.delete(listener);
+      };
+    },
+    async receiveLink(url) {
+      linkListeners.forEach((listener) => listener(url));
     },
     async hideSplashScreen() {
       system.isSplashScreenVisible = false;

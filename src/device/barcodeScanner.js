@@ -31,5 +31,10 @@ export const barcodeScanner = {
     const { granted } = await Camera.requestCameraPermissionsAsync();
     return granted;
   },
+  /** Never shows the system's dialog. */
+  async hasPermission() {
+    const { granted } = await Camera.getCameraPermissionsAsync();
+    return granted;
+  },
   ScannerView,
 };

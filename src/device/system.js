@@ -3,11 +3,24 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hideAsync } from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
+// The system keeps reporting the link that launched the app.
+let hasReadLaunchLink = false;
+
 export const system = {
   openSettings: () => Linking.openSettings(),
 
   /** Rejects when no mail app is installed. */
   openMail: (address) => Linking.openURL(`mailto:${address}`),
+
+  /** Calls `listener(url)` for each link that opens the app. Returns a function that unsubscribes. */
+  subscribeToLinks(listener) {
+    if (!hasReadLaunchLink) {
+      hasReadLaunchLink = true;
+      Linking.getInitialURL().then((url) => url && listener(url));
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 
   hideSplashScreen: () => hideAsync(),
 

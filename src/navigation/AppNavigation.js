@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { SnackbarHost } from '../components/feedback/SnackbarHost';
 import { useTheme } from '../hooks/useTheme';
 import { useOverlayStore } from '../stores/overlayStore';
+import { BinLinkHandler } from './BinLinkHandler';
 import { RootNavigator } from './RootNavigator';
 
 /** The app's three layers: screens, sheets over them, and the snackbar over both. */
@@ -20,6 +21,7 @@ export function AppNavigation() {
         </ScreenLayer>
       </Portal.Host>
       <SnackbarHost />
+      <BinLinkHandler />
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
 import { PartHistoryScreen } from '../screens/parts/PartHistoryScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,6 +27,7 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.partCollection} component={PartCollectionScreen} />
       <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
       <Stack.Screen name={ROUTES.partHistory} component={PartHistoryScreen} />
+      <Stack.Screen name={ROUTES.scan} component={ScanScreen} options={FORM_OPTIONS} />
       <Stack.Screen name={ROUTES.partEdit} component={PartEditScreen} options={FORM_OPTIONS} />
       <Stack.Screen name={ROUTES.import} component={ImportScreen} options={FORM_OPTIONS} />
     </Stack.Navigator>

@@ -7,6 +7,9 @@ const DEFAULT_PREFERENCES = {
   /** 'system' or a language code. */
   language: 'system',
   partSort: { field: 'partNumber', isDescending: false },
+  lastScanBinId: null,
+  /** 'a4', 'letter', or null for the one that the phone's region uses. */
+  labelPaper: null,
 };
 
 export const usePreferences = create(

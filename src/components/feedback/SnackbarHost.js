@@ -22,7 +22,8 @@ export function SnackbarHost() {
   const snackbar = useSnackbarStore((state) => state.snackbar);
   const hasOverlay = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
   const top = useSafeAreaInsets().top + 8;
-  const bottom = useTabBarInset() + 22;
+  const bottomInset = useSnackbarStore((state) => state.bottomInset);
+  const bottom = Math.max(useTabBarInset() + 22, bottomInset + 10);
 
   useEffect(() => hideSnackbar, []);
 

@@ -3,6 +3,7 @@ import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { ThemeContext } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { addOverlay, removeOverlay, useOverlayStore } from '../../stores/overlayStore';
 import { hideSnackbar } from '../../stores/snackbarStore';
@@ -14,6 +15,7 @@ import { hideSnackbar } from '../../stores/snackbarStore';
 export function Overlay({ label, onClose, children }) {
   const overlayId = useId();
   const navigation = useContext(NavigationContext);
+  const theme = useContext(ThemeContext);
   const isCovered = useOverlayStore(({ overlayIds }) =>
     overlayIds.slice(0, -1).includes(overlayId),
   );
@@ -37,7 +39,9 @@ export function Overlay({ label, onClose, children }) {
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
-        <NavigationContext value={navigation}>{children}</NavigationContext>
+        <NavigationContext value={navigation}>
+          <ThemeContext value={theme}>{children}</ThemeContext>
+        </NavigationContext>
       </View>
     </Portal>
   );

@@ -1,26 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  FadeIn,
-  FadeOut,
-  SlideInDown,
-  SlideOutDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { GUTTER, RADII } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Text } from '../Text';
+import { Grabber } from './Grabber';
 import { Overlay } from './Overlay';
+import { useDragToClose } from './useDragToClose';
 
 const ANIMATION_DURATION_MS = 220;
-const CLOSING_DRAG_DISTANCE = 90;
 
 /**
  * A bottom sheet, open while mounted. Its children scroll above the pinned `footer`. With
@@ -30,15 +22,7 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-
-  const dragGesture = Gesture.Pan()
-    .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > CLOSING_DRAG_DISTANCE) scheduleOnRN(onClose);
-      dragOffset.set(withTiming(0));
-    });
+  const { dragGesture, dragStyle } = useDragToClose(onClose);
 
   const messageText = Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>;
 
@@ -75,7 +59,7 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
-                <View style={styles.grabber} />
+                <Grabber />
                 <Text role="heading" variant="title" numberOfLines={3}>
                   {title}
                 </Text>
@@ -118,13 +102,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 6 },
-  grabber: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.outlineVariant,
-  },
   scroll: { flexGrow: 0 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 4 },
   contentWithoutMessage: { paddingTop: 8 },

@@ -33,6 +33,11 @@ export function PartsScreen({ navigation }) {
 
   const header = (
     <TabHeader title={t('parts.title')} subtitle={hasParts && describeInventory(t, counts)}>
+      <IconButton
+        icon="barcode-outline"
+        label={t('scan.title')}
+        onPress={() => navigation.navigate(ROUTES.scan)}
+      />
       {hasParts && (
         <IconButton
           icon="ellipsis-horizontal"

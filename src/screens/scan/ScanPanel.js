@@ -1,0 +1,85 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/controls/IconButton';
+import { Grabber } from '../../components/sheets/Grabber';
+import { useDragToClose } from '../../components/sheets/useDragToClose';
+import { Text } from '../../components/Text';
+import { GUTTER, RADII } from '../../constants/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { createStylesHook } from '../../hooks/useTheme';
+import { setSnackbarInset } from '../../stores/snackbarStore';
+
+/** Looks like a sheet, but has no scrim: the camera keeps reading while it is open. */
+export function ScanPanel({ leading, title, subtitle, footer, onClose, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const [height, setHeight] = useState(0);
+
+  useBackHandler(onClose, useIsFocused());
+
+  // The previous bag's Undo stays within reach, without covering this bag's controls.
+  useFocusEffect(
+    useCallback(() => {
+      setSnackbarInset(height);
+      return () => setSnackbarInset(0);
+    }, [height]),
+  );
+
+  return (
+    <Animated.View entering={FadeInDown.duration(180)} style={styles.shrink}>
+      <Animated.View
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.panel, { paddingBottom: bottom + 14 }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <Grabber />
+            <View style={styles.summary}>
+              {leading}
+              <View aria-live="polite" style={styles.texts}>
+                <Text role="heading" variant="header" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Text variant="caption">{subtitle}</Text>
+              </View>
+              <IconButton icon="close" shape="plain" label={t('scan.skip')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  shrink: { flexShrink: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: 14, paddingLeft: GUTTER, paddingRight: GUTTER, paddingTop: 8, paddingBottom: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: -10 },
+  texts: { flex: 1, gap: 1 },
+  scroll: { flexGrow: 0 },
+  content: { gap: 12, paddingHorizontal: GUTTER },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 14 },
+}));

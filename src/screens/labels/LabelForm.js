@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckMark } from '../../components/controls/CheckMark';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { SearchField } from '../../components/fields/SearchField';
+import { List } from '../../components/layout/List';
+import { ListRow } from '../../components/layout/ListRow';
+import { Section } from '../../components/layout/Section';
+import { GUTTER } from '../../constants/theme';
+import { PAPERS } from '../../domain/labelLayout';
+import { useBinList } from '../../hooks/useBins';
+import { usePaperName } from '../../hooks/useLabels';
+import { PrintFooter } from './PrintFooter';
+import { SheetOptions } from './SheetOptions';
+
+/** `bins` is every bin, and at least one. The selection outlives a search. */
+export function LabelForm({ bins, initialBinId }) {
+  const { t } = useTranslation();
+  const paperName = usePaperName();
+  const [searchText, setSearchText] = useState('');
+  const [selectedIds, setSelectedIds] = useState(() => new Set([initialBinId]));
+  const [skippedCount, setSkippedCount] = useState(0);
+  const searchQuery = useBinList(searchText);
+  const isSelected = (bin) => selectedIds.has(bin.id);
+  const selectedBins = bins.filter(isSelected);
+
+  function toggleBins(toggledBins) {
+    const isAdding = !toggledBins.every(isSelected);
+    const nextIds = new Set(selectedIds);
+    toggledBins.forEach(({ id }) => (isAdding ? nextIds.add(id) : nextIds.delete(id)));
+    setSelectedIds(nextIds);
+  }
+
+  const renderHeader = (foundBins) => (
+    <>
+      {searchText === '' && (
+        <SheetOptions
+          previewBin={selectedBins[0] ?? bins[0]}
+          paperName={paperName}
+          skippedCount={skippedCount}
+          onSkippedCountChange={setSkippedCount}
+        />
+      )}
+      {foundBins.length > 0 && (
+        <Section
+          title={t('labels.selected', { count: selectedBins.length, total: bins.length })}
+          action={{
+            label: t(foundBins.every(isSelected) ? 'labels.selectNone' : 'labels.selectAll'),
+            onPress: () => toggleBins(foundBins),
+          }}
+          style={styles.section}
+        />
+      )}
+    </>
+  );
+
+  const renderBin = ({ item: bin }) => (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected(bin)}
+      leading={<CheckMark isChecked={isSelected(bin)} />}
+      title={bin.name}
+      subtitle={[t('common.partCount', { count: bin.partCount }), bin.note].filter(Boolean).join(' · ')}
+      onPress={() => toggleBins([bin])}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('labels.search')}
+        style={styles.search}
+      />
+      <View style={styles.list}>
+        <QueryContent query={searchQuery}>
+          {(foundBins) => (
+            <List
+              data={foundBins}
+              bottomInset={0}
+              renderItem={renderBin}
+              ListHeaderComponent={renderHeader(foundBins)}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="search-outline"
+                  title={t('common.noMatch')}
+                  message={t('labels.noMatch')}
+                />
+              }
+            />
+          )}
+        </QueryContent>
+      </View>
+      <PrintFooter bins={selectedBins} paper={PAPERS[paperName]} skippedCount={skippedCount} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginBottom: 6 },
+  list: { flex: 1 },
+  section: { marginTop: 12 },
+});

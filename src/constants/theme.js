@@ -35,6 +35,9 @@ export const TAB_BAR_HEIGHT = 58;
 export const TAB_BAR_MARGIN = 12;
 export const ADD_BUTTON_SIZE = 60;
 
+/** Printed bin labels are the same in both themes. */
+export const LABEL_COLORS = { paper: '#FFFFFF', ink: '#000000', cuttingLine: '#D0D0D0' };
+
 const SHARED_COLORS = {
   primary: '#F2C31B',
   onPrimary: '#1E1E1E',

@@ -3,12 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BinsScreen } from '../screens/bins/BinsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { BinLabelsScreen } from '../screens/labels/BinLabelsScreen';
 import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
 import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
 import { PartHistoryScreen } from '../screens/parts/PartHistoryScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,6 +23,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
       <Stack.Screen name={ROUTES.bins} component={BinsScreen} />
+      <Stack.Screen name={ROUTES.binLabels} component={BinLabelsScreen} />
       <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
       <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       <Stack.Screen name={ROUTES.partCollection} component={PartCollectionScreen} />

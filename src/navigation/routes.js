@@ -19,6 +19,7 @@ export const ROUTES = {
   scan: 'Scan',
 
   bins: 'Bins',
+  /** `{ binId }` to start with that bin selected */
   binLabels: 'BinLabels',
   categories: 'Categories',
 

@@ -44,6 +44,11 @@ export function BinsScreen({ navigation }) {
       onPress: () => setSheet({ name: 'form', bin }),
     },
     {
+      icon: 'qr-code-outline',
+      label: t('labels.printOne'),
+      onPress: () => navigation.navigate(ROUTES.binLabels, { binId: bin.id }),
+    },
+    {
       icon: 'trash-outline',
       label: t('common.delete'),
       isDestructive: true,
@@ -75,6 +80,11 @@ export function BinsScreen({ navigation }) {
   return (
     <Screen>
       <Header title={t('bins.title')}>
+        <IconButton
+          icon="qr-code-outline"
+          label={t('labels.printMany')}
+          onPress={() => navigation.navigate(ROUTES.binLabels)}
+        />
         <IconButton icon="add" label={t('bins.add')} onPress={openAddMenu} />
       </Header>
       <NamedRecordList

@@ -63,7 +63,9 @@ export function LabelForm({ bins, initialBinId }) {
       aria-checked={isSelected(bin)}
       leading={<CheckMark isChecked={isSelected(bin)} />}
       title={bin.name}
-      subtitle={[t('common.partCount', { count: bin.partCount }), bin.note].filter(Boolean).join(' · ')}
+      subtitle={[t('common.partCount', { count: bin.partCount }), bin.note]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => toggleBins([bin])}
     />
   );
@@ -73,7 +75,7 @@ export function LabelForm({ bins, initialBinId }) {
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder={t('labels.search')}
+        placeholder={t('bins.search')}
         style={styles.search}
       />
       <View style={styles.list}>
@@ -88,7 +90,7 @@ export function LabelForm({ bins, initialBinId }) {
                 <EmptyState
                   icon="search-outline"
                   title={t('common.noMatch')}
-                  message={t('labels.noMatch')}
+                  message={t('bins.noMatch')}
                 />
               }
             />

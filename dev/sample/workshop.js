@@ -2,6 +2,7 @@ import { createBin } from '../../src/database/binRepository';
 import { ensureCategories } from '../../src/database/categoryRepository';
 import { getInventoryCounts } from '../../src/database/partListRepository';
 import { savePart } from '../../src/database/partRepository';
+import { insertSampleProjects } from './insertProjects';
 import { SAMPLE_BIN_NOTES, SAMPLE_DATASHEET_URLS, SAMPLE_PARTS } from './workshopParts';
 
 /** Fills an empty install with a believable workshop. `services` includes the opened `database`. */
@@ -9,6 +10,7 @@ export async function loadSampleWorkshop(services) {
   const { partCount, binCount } = await getInventoryCounts(services.database);
   if (partCount > 0 || binCount > 0) return;
   await services.database.transaction(insertSampleParts);
+  await insertSampleProjects(services);
 }
 
 async function insertSampleParts(database) {

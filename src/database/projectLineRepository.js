@@ -80,13 +80,21 @@ export function linkProjectLines(database, { lineIds, partId }) {
       `SELECT DISTINCT project_id AS projectId FROM project_line WHERE id IN ${JSON_LIST}`,
       [JSON.stringify(lineIds)],
     );
+    const partIdsByLineId = new Map(lineIds.map((lineId) => [lineId, partId]));
     for (const { projectId } of projects) {
-      const currentLines = await listProjectLines(transaction, projectId);
-      const lines = currentLines.map((line) =>
-        lineIds.includes(line.id) ? { ...line, partId } : line,
-      );
-      await replaceProjectLines(transaction, { projectId, lines });
+      await linkLinesToParts(transaction, { projectId, partIdsByLineId });
     }
+  });
+}
+
+/** Links lines of one project, each to a part of its own. */
+export function linkLinesToParts(database, { projectId, partIdsByLineId }) {
+  return database.transaction(async (transaction) => {
+    const lines = (await listProjectLines(transaction, projectId)).map((line) => ({
+      ...line,
+      partId: partIdsByLineId.get(line.id) ?? line.partId,
+    }));
+    await replaceProjectLines(transaction, { projectId, lines });
   });
 }
 

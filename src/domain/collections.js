@@ -24,3 +24,10 @@ export function groupBy(items, getKey) {
 export function uniqueBy(items, getKey) {
   return [...groupBy(items, getKey).values()].map(([firstItem]) => firstItem);
 }
+
+/** A copy of `items` in which the item at `fromIndex` has moved to `toIndex`. */
+export function moveItem(items, fromIndex, toIndex) {
+  const movedItems = [...items];
+  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
+  return movedItems;
+}

@@ -46,3 +46,8 @@ export function findMatchingPart(partIndex, candidate) {
   const possibleParts = brandKey ? parts.filter((part) => !part.brand.trim()) : parts;
   return possibleParts.length > 0 ? { kind: 'possible', parts: possibleParts } : { kind: 'none' };
 }
+
+/** The parts that a result of `findMatchingPart` names, whether exact or possible. */
+export function getMatchedParts(match) {
+  return match.kind === 'exact' ? [match.part] : (match.parts ?? []);
+}

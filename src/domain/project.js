@@ -92,3 +92,32 @@ function raiseLine(line, addedQty) {
 export function getProjectPhotoPaths({ photoPaths, steps }) {
   return [...photoPaths, ...steps.map((step) => step.photoPath).filter(Boolean)];
 }
+
+/** A new line, shaped like those of a stored project. */
+export function createFreeTextLine(description) {
+  return {
+    id: null,
+    partId: null,
+    part: null,
+    brand: '',
+    partNumber: '',
+    description,
+    requiredQty: 1,
+    onHandQuantity: 0,
+  };
+}
+
+/** A new line for an item of the parts list. */
+export function createPartLine(part) {
+  const { id: partId, brand, partNumber, description, binName, binCount, totalQuantity } = part;
+  return {
+    ...createFreeTextLine(description),
+    partId,
+    part,
+    brand,
+    partNumber,
+    binName,
+    binCount,
+    onHandQuantity: totalQuantity,
+  };
+}

@@ -16,3 +16,11 @@ export function calculateReadiness(lines) {
     shortfall: sumBy(lines, (line) => line.shortfall),
   };
 }
+
+/** Keeps the order within the short lines and within the others. */
+export function sortShortLinesFirst(lines) {
+  return [
+    ...lines.filter((line) => line.shortfall > 0),
+    ...lines.filter((line) => line.shortfall === 0),
+  ];
+}

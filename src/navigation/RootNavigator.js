@@ -10,6 +10,8 @@ import { PartEditScreen } from '../screens/parts/PartEditScreen';
 import { PartHistoryScreen } from '../screens/parts/PartHistoryScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
+import { ProjectEditScreen } from '../screens/projects/ProjectEditScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,6 +34,12 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.scan} component={ScanScreen} options={FORM_OPTIONS} />
       <Stack.Screen name={ROUTES.partEdit} component={PartEditScreen} options={FORM_OPTIONS} />
       <Stack.Screen name={ROUTES.import} component={ImportScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name={ROUTES.projectDetail} component={ProjectDetailScreen} />
+      <Stack.Screen
+        name={ROUTES.projectEdit}
+        component={ProjectEditScreen}
+        options={FORM_OPTIONS}
+      />
     </Stack.Navigator>
   );
 }

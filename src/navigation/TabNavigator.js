@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { PartsScreen } from '../screens/parts/PartsScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
@@ -16,6 +17,11 @@ export function TabNavigator() {
         name={ROUTES.parts}
         component={PartsScreen}
         options={{ title: t('common.tabs.parts'), icon: 'hardware-chip' }}
+      />
+      <Tab.Screen
+        name={ROUTES.projects}
+        component={ProjectsScreen}
+        options={{ title: t('common.tabs.projects'), icon: 'construct' }}
       />
       <Tab.Screen
         name={ROUTES.settings}

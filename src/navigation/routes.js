@@ -25,7 +25,7 @@ export const ROUTES = {
 
   /** `{ projectId }` */
   projectDetail: 'ProjectDetail',
-  /** `{ projectId }` to edit; nothing for a new project */
+  /** `{ projectId, segment? }` to edit; nothing for a new project */
   projectEdit: 'ProjectEdit',
   /** `{ projectId }` */
   build: 'Build',

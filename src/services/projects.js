@@ -1,5 +1,29 @@
-import { deleteProjectRow } from '../database/projectRepository';
+import { MAX_PROJECT_TITLE_LENGTH } from '../constants/limits';
+import { loadPartIndex } from '../database/partRepository';
+import { deleteProjectRow, getProject, saveProject } from '../database/projectRepository';
+import { findMatchingPart } from '../domain/matching';
 import { deleteUnusedPhotos } from './photos';
+
+/** `getProject`, with the result of `findMatchingPart` as the `match` of each free-text line. */
+export async function getProjectWithMatches(database, projectId) {
+  const project = await getProject(database, projectId);
+  if (!project) return null;
+  const freeTextLines = project.lines.filter((line) => !line.partId);
+  const partIndex = await loadPartIndex(database, freeTextLines);
+  const lines = project.lines.map((line) => ({
+    ...line,
+    match: line.partId ? null : findMatchingPart(partIndex, line),
+  }));
+  return { ...project, lines };
+}
+
+/** The copy is a new, unshared project that uses the same photo files. Returns its id. */
+export function duplicateProject({ database }, { project, title }) {
+  const { description, photoPaths, steps, lines } = project;
+  // Cutting by UTF-16 length can leave the first half of an emoji.
+  const shortTitle = title.slice(0, MAX_PROJECT_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+  return saveProject(database, { title: shortTitle, description, photoPaths, steps, lines });
+}
 
 /** Deletes the project and the photo files that nothing else uses. Stock is unchanged. */
 export async function deleteProject(services, projectId) {

@@ -18,6 +18,7 @@ import { MergeSheet } from './detail/MergeSheet';
 import { PartActions } from './detail/PartActions';
 import { PartSummary } from './detail/PartSummary';
 import { StockCard } from './detail/StockCard';
+import { UsedInSection } from './detail/UsedInSection';
 
 export function PartDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function PartDetailScreen({ navigation, route }) {
         <PartSummary part={part} />
         <StockCard part={part} />
         <PartActions part={part} />
+        <UsedInSection partId={partId} />
         <HistorySection partId={partId} />
       </ScrollContent>
     );

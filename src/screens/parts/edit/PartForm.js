@@ -18,7 +18,7 @@ import { ROUTES } from '../../../navigation/routes';
 import { CategoryField } from './CategoryField';
 import { IdentityFields } from './IdentityFields';
 import { MatchingPartSheet } from './MatchingPartSheet';
-import { PhotoField } from './PhotoField';
+import { PhotoField } from '../../../components/photos/PhotoField';
 import { StockFields } from './StockFields';
 
 export function PartForm({ initialValues }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/controls/Button';
-import { Icon } from '../../../components/Icon';
-import { PermissionBanner } from '../../../components/photos/PermissionBanner';
-import { Photo } from '../../../components/photos/Photo';
-import { PhotoSourceButtons } from '../../../components/photos/PhotoSourceButtons';
-import { RADII } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/useTheme';
+import { Button } from '../controls/Button';
+import { Icon } from '../Icon';
+import { PermissionBanner } from './PermissionBanner';
+import { Photo } from './Photo';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { RADII } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/useTheme';
 
 export function PhotoField({ photoPath, photoDrafts, onChange }) {
   const styles = useStyles();

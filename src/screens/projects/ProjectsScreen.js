@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ADD_BUTTON_INSET, AddButton } from '../../components/controls/AddButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { SearchField } from '../../components/fields/SearchField';
+import { TabHeader } from '../../components/layout/Header';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { GUTTER } from '../../constants/theme';
+import { useProjectCounts, useProjectList } from '../../hooks/useProjects';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { ROUTES } from '../../navigation/routes';
+import { ProjectCard } from './list/ProjectCard';
+import { ProjectsEmptyState } from './list/ProjectsEmptyState';
+
+export function ProjectsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  const query = useProjectList(searchText);
+  const { data: counts } = useProjectCounts({ enabled: query.isSuccess });
+  const tabBarInset = useTabBarInset();
+  const hasNoProjects = searchText === '' && !query.isPlaceholderData && query.data?.length === 0;
+  const createProject = () => navigation.navigate(ROUTES.projectEdit);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  if (hasNoProjects) {
+    return (
+      <Screen>
+        <TabHeader title={t('projects.title')} />
+        <ProjectsEmptyState onCreate={createProject} />
+      </Screen>
+    );
+  }
+
+  const noMatchState = (
+    <EmptyState
+      icon="search-outline"
+      title={t('projects.noMatch.title')}
+      message={t('projects.noMatch.message')}
+      action={{
+        label: t('projects.noMatch.action'),
+        variant: 'secondary',
+        onPress: () => setSearchText(''),
+      }}
+    />
+  );
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('projects.title')}
+        subtitle={
+          counts && t('projects.summary', { ready: counts.readyCount, count: counts.projectCount })
+        }
+      />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('projects.search')}
+        style={styles.search}
+      />
+      <View style={styles.list}>
+        <QueryContent query={query}>
+          {(projects) => (
+            <List
+              ref={listRef}
+              data={projects}
+              pagedQuery={query}
+              bottomInset={tabBarInset + ADD_BUTTON_INSET}
+              contentStyle={styles.listContent}
+              ItemSeparatorComponent={null}
+              renderItem={({ item }) => <ProjectCard project={item} />}
+              ListEmptyComponent={noMatchState}
+            />
+          )}
+        </QueryContent>
+      </View>
+      <AddButton label={t('projects.new')} onPress={createProject} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginBottom: 6 },
+  list: { flex: 1 },
+  listContent: { paddingTop: 6 },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/feedback/Banner';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { getProjectPhotoPaths } from '../../../domain/project';
+import { useDeleteProject } from '../../../hooks/useProjects';
+import { showSnackbar } from '../../../stores/snackbarStore';
+
+export function DeleteProjectSheet({ project, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useDeleteProject();
+  const losses = [
+    ['projects.photoCount', getProjectPhotoPaths(project).length],
+    ['projects.stepCount', project.steps.length],
+    ['projects.deletion.lineCount', project.lines.length],
+  ]
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, { count }));
+
+  function confirmDeletion() {
+    const onSuccess = () => {
+      showSnackbar(t('projects.deletion.done'));
+      onClose();
+      navigation.goBack();
+    };
+    deletion.mutate(project.id, { onSuccess });
+  }
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('projects.deletion.title', { title: project.title })}
+      message={t('projects.deletion.message')}
+      confirmLabel={t('common.delete')}
+      isLoading={deletion.isPending}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    >
+      {losses.length > 0 && (
+        <Banner
+          tone="error"
+          icon="trash-outline"
+          title={t('projects.deletion.losses')}
+          message={losses.join(' · ')}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '../../../components/layout/ListRow';
+import { PartThumbnail } from '../../../components/parts/PartThumbnail';
+import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { getMatchedParts } from '../../../domain/matching';
+import { getPartTitle } from '../../../domain/part';
+
+/** What a free-text line offers: its matching parts, or any other part of the inventory. */
+export function LinkLineSheet({ line, onLink, onClose }) {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const title = getPartTitle(line);
+  const linkPart = (part) => onLink([{ line, part }]);
+
+  if (isPicking) {
+    return (
+      <PartPickerSheet
+        title={t('projects.link.pickTitle', { line: title })}
+        onSelect={linkPart}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={title} message={t('projects.link.message')} onClose={onClose}>
+      <View>
+        {getMatchedParts(line.match).map((part) => (
+          <ListRow
+            key={part.id}
+            isDense
+            leading={<PartThumbnail part={part} size={42} />}
+            title={t('projects.link.linkTo', { part: getPartTitle(part) })}
+            subtitle={[part.brand, t('stock.onHand', { count: part.totalQuantity })]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => {
+              onClose();
+              linkPart(part);
+            }}
+          />
+        ))}
+        <ListRow
+          isDense
+          icon="link"
+          title={t('projects.link.pick')}
+          onPress={() => setIsPicking(true)}
+        />
+      </View>
+    </Sheet>
+  );
+}

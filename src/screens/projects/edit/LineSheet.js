@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../../components/feedback/Banner';
+import { StepperField } from '../../../components/fields/StepperField';
+import { FormTextField } from '../../../components/fields/TextField';
+import { getPartTitle } from '../../../domain/part';
+import { projectLineSchema } from '../../../domain/project';
+import { FormSheet } from './FormSheet';
+
+/**
+ * The quantity of a line, and the texts of a free-text one. `existingQty` is what the project
+ * already needs of a part that is being added again.
+ */
+export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: line, resolver: zodResolver(projectLineSchema) });
+  const { control, setFocus } = form;
+  const isLinked = line.partId !== null;
+  const codeProps = { autoCorrect: false, returnKeyType: 'next', style: styles.column };
+
+  return (
+    <FormSheet
+      form={form}
+      title={isLinked ? getPartTitle(line) : t('projects.line.freeTextTitle')}
+      message={isLinked && line.partNumber !== '' && line.description}
+      submitLabel={t(isNew ? 'projects.line.add' : 'common.done')}
+      onSubmit={(values) => onSubmit({ ...line, ...values })}
+      onClose={onClose}
+    >
+      {!isLinked && (
+        <>
+          <FormTextField
+            control={control}
+            name="description"
+            label={t('projects.line.description')}
+            placeholder={t('projects.line.descriptionPlaceholder')}
+            autoFocus={isNew && line.description === ''}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('partNumber')}
+          />
+          <View style={styles.columns}>
+            <FormTextField
+              {...codeProps}
+              control={control}
+              name="partNumber"
+              label={t('projects.line.partNumber')}
+              placeholder={t('projects.line.optional')}
+              autoCapitalize="characters"
+              onSubmitEditing={() => setFocus('brand')}
+            />
+            <FormTextField
+              {...codeProps}
+              control={control}
+              name="brand"
+              label={t('projects.line.brand')}
+              placeholder={t('projects.line.optional')}
+              autoCapitalize="words"
+              returnKeyType="done"
+            />
+          </View>
+        </>
+      )}
+      <Controller
+        control={control}
+        name="requiredQty"
+        render={({ field }) => (
+          <StepperField
+            label={t('projects.line.quantity')}
+            hint={isLinked && t('stock.onHand', { count: line.onHandQuantity })}
+            min={1}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {existingQty > 0 && (
+        <Banner message={t('projects.line.alreadyNeeded', { count: existingQty })} />
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 14 },
+  column: { flexGrow: 1, flexBasis: 130 },
+});

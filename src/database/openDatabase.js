@@ -2,6 +2,12 @@ import { DomainError } from '../domain/DomainError';
 import { createDatabase } from './connection';
 import { MIGRATIONS } from './migrations';
 
+// Random ids scatter a bulk write over every index. With the default 2 MB cache, an import or
+// export of 5,000 parts reads and writes the same pages many times. The cache fills on demand.
+const PAGE_CACHE_KIB = 32 * 1024;
+const CONNECTION_SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`;
+
 /**
  * Opens the device database and migrates it. A database from a newer app is left untouched.
  *
@@ -19,7 +25,7 @@ export async function openDatabase({ sqlite, crypto }) {
     );
   }
 
-  await database.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await database.execute(CONNECTION_SETTINGS);
   if (version < MIGRATIONS.length) await applyMigrations(database, version);
   return database;
 }

@@ -1,0 +1,52 @@
+import { resolveBinId } from '../database/binRepository';
+import { deletePartRows, getPart, loadPartIndex, savePart } from '../database/partRepository';
+import { linkProjectLines } from '../database/projectLineRepository';
+import { undoOperation } from '../database/stockOperations';
+import { recordOperation } from '../database/stockRepository';
+import { findMatchingPart } from '../domain/matching';
+
+/**
+ * The inventory part that a Purchase is for.
+ *
+ * @returns {Promise<{ part: object | null, possibleParts: object[] }>} Results of `getPart`.
+ *   Without a `part`, the user confirms one of `possibleParts` or creates a new one.
+ */
+export async function findRestockTarget(database, purchase) {
+  if (purchase.partId) return { part: await getPart(database, purchase.partId), possibleParts: [] };
+
+  const match = findMatchingPart(await loadPartIndex(database, [purchase]), purchase);
+  return {
+    part: match.part ? await getPart(database, match.part.id) : null,
+    possibleParts: await Promise.all((match.parts ?? []).map(({ id }) => getPart(database, id))),
+  };
+}
+
+/**
+ * Adds a Purchase to stock and links its lines, in one transaction.
+ *
+ * @param {{ purchase: object, partId: string | null, bin: object, quantity: number }} options A
+ *   null `partId` creates the part. `bin` is a BinChoice.
+ * @returns {Promise<{ operationId: string, createdPartId: string | null }>} For `undoRestock`.
+ */
+export function restockPurchase({ database }, { purchase, partId, bin, quantity }) {
+  return database.transaction(async (transaction) => {
+    const { brand, partNumber, description, lineIds } = purchase;
+    const targetId = partId ?? (await savePart(transaction, { brand, partNumber, description }));
+    await linkProjectLines(transaction, { lineIds, partId: targetId });
+
+    const binId = await resolveBinId(transaction, bin);
+    const changes = [{ partId: targetId, binId, delta: quantity }];
+    const operationId = await recordOperation(transaction, { reason: 'restock', changes });
+    return { operationId, createdPartId: partId ? null : targetId };
+  });
+}
+
+/** Also deletes the part that the restock created, which makes its lines free text again. */
+export function undoRestock({ database }, { operationId, createdPartId }) {
+  return database.transaction(async (transaction) => {
+    await undoOperation(transaction, operationId);
+    const part = createdPartId && (await getPart(transaction, createdPartId));
+    const isUntouched = part?.totalQuantity === 0 && part.updatedAt === part.createdAt;
+    if (isUntouched) await deletePartRows(transaction, [part.id]);
+  });
+}

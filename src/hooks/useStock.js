@@ -17,15 +17,17 @@ export function useStockHistory(partId) {
   });
 }
 
-/** Returns `showUndoSnackbar(message, operationId)`. Undo still works after the caller unmounts. */
-export function useUndoSnackbar() {
+const undoStockOperation = ({ database }, operationId) => undoOperation(database, operationId);
+
+/**
+ * Returns `showUndoSnackbar(message, operation)`. Undo still works after the caller unmounts.
+ * `operation` is the operation's id, or whatever another `undo(services, operation)` takes.
+ */
+export function useUndoSnackbar(undo = undoStockOperation) {
   const { t } = useTranslation();
-  const { mutate: undo } = useLocalMutation(
-    ({ database }, operationId) => undoOperation(database, operationId),
-    { onSuccess: () => showSnackbar(t('stock.undone')) },
-  );
-  return (message, operationId) =>
-    showSnackbar(message, { label: t('common.undo'), onPress: () => undo(operationId) });
+  const { mutate } = useLocalMutation(undo, { onSuccess: () => showSnackbar(t('stock.undone')) });
+  return (message, operation) =>
+    showSnackbar(message, { label: t('common.undo'), onPress: () => mutate(operation) });
 }
 
 /** One stepper tap. The caller refreshes local data once its taps are saved. */

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { SnackbarHost } from '../components/feedback/SnackbarHost';
 import { useTheme } from '../hooks/useTheme';
+import { RestockHost } from '../screens/retailer/RestockHost';
 import { useOverlayStore } from '../stores/overlayStore';
 import { BinLinkHandler } from './BinLinkHandler';
 import { RootNavigator } from './RootNavigator';
@@ -19,6 +20,7 @@ export function AppNavigation() {
         <ScreenLayer>
           <RootNavigator />
         </ScreenLayer>
+        <RestockHost />
       </Portal.Host>
       <SnackbarHost />
       <BinLinkHandler />

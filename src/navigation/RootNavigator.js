@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BinsScreen } from '../screens/bins/BinsScreen';
+import { BuildScreen } from '../screens/build/BuildScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { BinLabelsScreen } from '../screens/labels/BinLabelsScreen';
@@ -12,6 +13,9 @@ import { ScanScreen } from '../screens/scan/ScanScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectEditScreen } from '../screens/projects/ProjectEditScreen';
+import { RetailerLinkScreen } from '../screens/retailer/RetailerLinkScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -28,6 +32,13 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.binLabels} component={BinLabelsScreen} />
       <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
       <Stack.Screen name={ROUTES.about} component={AboutScreen} />
+      <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
+      <Stack.Screen name={ROUTES.build} component={BuildScreen} options={FORM_OPTIONS} />
+      <Stack.Screen
+        name={ROUTES.retailerLink}
+        component={RetailerLinkScreen}
+        options={FORM_OPTIONS}
+      />
       <Stack.Screen name={ROUTES.partCollection} component={PartCollectionScreen} />
       <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
       <Stack.Screen name={ROUTES.partHistory} component={PartHistoryScreen} />

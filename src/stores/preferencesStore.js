@@ -6,6 +6,8 @@ const DEFAULT_PREFERENCES = {
   appearance: 'system',
   /** 'system' or a language code. */
   language: 'system',
+  /** One of RETAILER_REGIONS, or null to follow the phone's locale. */
+  retailerRegion: null,
   partSort: { field: 'partNumber', isDescending: false },
   lastScanBinId: null,
   /** 'a4', 'letter', or null for the one that the phone's region uses. */

@@ -19,6 +19,7 @@ export function PickerSheet({
   header,
   renderItem,
   emptyMessage,
+  footer,
   onClose,
 }) {
   const emptyText = (
@@ -27,7 +28,7 @@ export function PickerSheet({
     </Text>
   );
   return (
-    <Sheet isFullHeight title={title} onClose={onClose}>
+    <Sheet isFullHeight title={title} footer={footer} onClose={onClose}>
       <SearchField style={styles.search} {...searchProps} />
       <View style={styles.header}>{header}</View>
       <QueryContent query={query}>

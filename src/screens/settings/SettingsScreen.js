@@ -9,6 +9,7 @@ import { Section } from '../../components/layout/Section';
 import { useInventoryCounts } from '../../hooks/usePartList';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { ROUTES } from '../../navigation/routes';
+import { RetailerRegionRow } from '../retailer/RetailerRegionRow';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
 
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }) {
         </Section>
         <Section title={t('settings.preferences')}>
           <RowCard>
+            <RetailerRegionRow />
             <AppearanceRow />
           </RowCard>
         </Section>

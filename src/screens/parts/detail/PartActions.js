@@ -1,12 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AffiliateNotice } from '../../../components/retailer/AffiliateNotice';
+import { ListingCard } from '../../../components/retailer/ListingCard';
+import { getListing } from '../../../domain/retailerUrls';
+import { createPartPurchase } from '../../../domain/shopping';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { useRetailerVisit } from '../../../hooks/useRetailer';
 import { ActionTile } from './ActionTile';
 
 export function PartActions({ part }) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const { openSearch, openListing } = useRetailerVisit();
+  const purchase = createPartPurchase(part);
+  const listing = getListing(part);
   return (
     <View style={styles.actions}>
       <View style={styles.tiles}>
@@ -17,12 +25,22 @@ export function PartActions({ part }) {
             onPress={() => openUrl.mutate(part.datasheetUrl)}
           />
         )}
+        <ActionTile
+          icon="cart-outline"
+          label={t('retailer.find')}
+          onPress={() => openSearch(purchase)}
+        />
       </View>
+      {listing && (
+        <ListingCard hasChevron listing={listing} onPress={() => openListing(purchase, listing)} />
+      )}
+      <AffiliateNotice style={styles.notice} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: 8 },
+  notice: { textAlign: 'center' },
   tiles: { flexDirection: 'row', gap: 8 },
 });

@@ -15,6 +15,7 @@ import { partSchema } from '../../../domain/part';
 import { useSavePart } from '../../../hooks/useParts';
 import { usePhotoDrafts } from '../../../hooks/usePhotoDrafts';
 import { ROUTES } from '../../../navigation/routes';
+import { ListingField } from '../../retailer/ListingField';
 import { CategoryField } from './CategoryField';
 import { IdentityFields } from './IdentityFields';
 import { MatchingPartSheet } from './MatchingPartSheet';
@@ -69,6 +70,7 @@ export function PartForm({ initialValues }) {
             />
           )}
         />
+        <ListingField form={form} />
         <IdentityFields form={form} />
         <Controller
           control={control}

@@ -1,0 +1,39 @@
+import { useServices } from '../context/ServicesContext';
+import { createListingUrl, createSearchUrl, guessRetailerRegion } from '../domain/retailerUrls';
+import { lookUpRetailerLink } from '../services/lookUpRetailerLink';
+import { usePreferences } from '../stores/preferencesStore';
+import { showRestockSheet } from '../stores/restockStore';
+import { useTask } from './useLocalData';
+
+/** The region that the user chose, or else the one that the phone's locale suggests. */
+export function useRetailerRegion() {
+  const { locale } = useServices();
+  const chosenRegion = usePreferences((preferences) => preferences.retailerRegion);
+  return chosenRegion ?? guessRetailerRegion(locale.getLocales());
+}
+
+/**
+ * Opens the retailer, and offers "Add to stock?" on return. The functions return no promise, so
+ * their button stays usable even if the browser never reports the return.
+ */
+export function useRetailerVisit() {
+  const { config } = useServices();
+  const region = useRetailerRegion();
+  const { mutate: visit } = useTask(async ({ browser }, { url, purchase }) => {
+    await browser.openUrl(url);
+    showRestockSheet(purchase, { isAfterVisit: true });
+  });
+  return {
+    openSearch: (purchase) => visit({ url: createSearchUrl(purchase, region, config), purchase }),
+    openListing: (purchase, listing) => visit({ url: createListingUrl(listing, config), purchase }),
+  };
+}
+
+/** The caller shows the error. */
+export function useRetailerLinkLookup() {
+  return useTask(lookUpRetailerLink, { onError: undefined });
+}
+
+export function useReadClipboard() {
+  return useTask(({ clipboard }) => clipboard.getText());
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useKeepScreenAwake, useProjectToBuild } from '../../hooks/useBuild';
+import { BuildFlow } from './BuildFlow';
+
+export function BuildScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useProjectToBuild(route.params.projectId);
+  useKeepScreenAwake();
+
+  return (
+    <Screen>
+      <Header isModal title={t('build.action')} subtitle={query.data?.title} />
+      <QueryContent query={query}>
+        {(project) =>
+          project ? (
+            <BuildFlow project={project} />
+          ) : (
+            <EmptyState icon="trash-outline" title={t('projects.errors.projectDeleted')} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

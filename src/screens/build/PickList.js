@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckMark } from '../../components/controls/CheckMark';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { SectionList } from '../../components/layout/SectionList';
+import { PartThumbnail } from '../../components/parts/PartThumbnail';
+import { Text } from '../../components/Text';
+import { getPartTitle } from '../../domain/part';
+import { useFormatters } from '../../hooks/useFormatters';
+import { ShortfallBanner } from './ShortfallBanner';
+
+const getBinId = (pick) => pick.binId;
+
+/** `plan` is the result of `planBuild`. */
+export function PickList({ plan, tickedIds, tickedCount, onToggle, header }) {
+  const { t } = useTranslation();
+  const { picks, shortLines } = plan;
+
+  const listHeader = (
+    <View style={styles.header}>
+      {header}
+      {shortLines.length > 0 && <ShortfallBanner shortLines={shortLines} />}
+      {picks.length > 0 && (
+        <View style={styles.progress}>
+          <Text variant="label">
+            {t('build.picks.progress', { tickedCount, pickCount: picks.length })}
+          </Text>
+          <ProgressBar
+            progress={tickedCount / picks.length}
+            color={tickedCount === picks.length ? 'success' : 'primary'}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <SectionList
+      items={picks}
+      getSectionKey={getBinId}
+      renderHeading={(pick) => <BinHeading name={pick.binName} note={pick.binNote} />}
+      renderItem={(pick) => (
+        <PickRow pick={pick} isTicked={tickedIds.includes(pick.id)} onToggle={onToggle} />
+      )}
+      ListHeaderComponent={listHeader}
+    />
+  );
+}
+
+function BinHeading({ name, note }) {
+  return (
+    <View style={styles.bin}>
+      <Icon name="file-tray-outline" size={18} />
+      <Text role="heading" variant="header" style={styles.binName}>
+        {name}
+      </Text>
+      {Boolean(note) && (
+        <Text variant="caption" numberOfLines={2} style={styles.binNote}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function PickRow({ pick: { id, part, binName, quantity }, isTicked, onToggle }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const title = getPartTitle(part);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isTicked}
+      aria-label={t('build.picks.label', { quantity, part: title, bin: binName })}
+      leading={
+        <>
+          <CheckMark isChecked={isTicked} />
+          <PartThumbnail part={part} size={42} />
+        </>
+      }
+      title={title}
+      subtitle={part.partNumber ? part.description : part.brand}
+      color={isTicked ? 'caption' : undefined}
+      trailing={
+        <Text variant="title" color={isTicked ? 'caption' : undefined}>
+          {formatNumber(quantity)}
+        </Text>
+      }
+      onPress={() => onToggle(id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 14, paddingTop: 6 },
+  progress: { gap: 8, marginTop: 4 },
+  bin: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  binName: { flexShrink: 1 },
+  binNote: { flex: 1, textAlign: 'right' },
+});

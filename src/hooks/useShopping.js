@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { setProjectOnShoppingList } from '../database/projectRepository';
 import {
   getShoppingSummary,
   listShoppingItems,
@@ -28,10 +27,6 @@ export function useShoppingProjects(searchText) {
     (database) => listShoppingProjects(database, { searchText }),
     { placeholderData: keepPreviousData },
   );
-}
-
-export function useSetProjectOnShoppingList() {
-  return useLocalMutation(({ database }, change) => setProjectOnShoppingList(database, change));
 }
 
 export function useShareShoppingList() {

@@ -3,7 +3,7 @@ import { deletePartRows, getPart, loadPartIndex, savePart } from '../database/pa
 import { linkProjectLines } from '../database/projectLineRepository';
 import { undoOperation } from '../database/stockOperations';
 import { recordOperation } from '../database/stockRepository';
-import { findMatchingPart } from '../domain/matching';
+import { findMatchingPart, getMatchedParts } from '../domain/matching';
 
 /**
  * The inventory part that a Purchase is for.
@@ -15,10 +15,10 @@ export async function findRestockTarget(database, purchase) {
   if (purchase.partId) return { part: await getPart(database, purchase.partId), possibleParts: [] };
 
   const match = findMatchingPart(await loadPartIndex(database, [purchase]), purchase);
-  return {
-    part: match.part ? await getPart(database, match.part.id) : null,
-    possibleParts: await Promise.all((match.parts ?? []).map(({ id }) => getPart(database, id))),
-  };
+  const parts = await Promise.all(getMatchedParts(match).map(({ id }) => getPart(database, id)));
+  return match.kind === 'exact'
+    ? { part: parts[0], possibleParts: [] }
+    : { part: null, possibleParts: parts };
 }
 
 /**

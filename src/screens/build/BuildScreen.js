@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useKeepScreenAwake, useProjectToBuild } from '../../hooks/useBuild';
+import { DeletedProjectState } from '../projects/DeletedProjectState';
 import { BuildFlow } from './BuildFlow';
 
 export function BuildScreen({ route }) {
@@ -16,13 +16,7 @@ export function BuildScreen({ route }) {
     <Screen>
       <Header isModal title={t('build.action')} subtitle={query.data?.title} />
       <QueryContent query={query}>
-        {(project) =>
-          project ? (
-            <BuildFlow project={project} />
-          ) : (
-            <EmptyState icon="trash-outline" title={t('projects.errors.projectDeleted')} />
-          )
-        }
+        {(project) => (project ? <BuildFlow project={project} /> : <DeletedProjectState />)}
       </QueryContent>
     </Screen>
   );

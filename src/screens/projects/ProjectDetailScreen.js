@@ -1,7 +1,10 @@
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { Footer } from '../../components/layout/Footer';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useProject } from '../../hooks/useProjects';
+import { BuildButton } from '../build/BuildButton';
 import { DeletedProjectState } from './DeletedProjectState';
 import { ProjectContent } from './detail/ProjectContent';
 
@@ -21,6 +24,11 @@ export function ProjectDetailScreen({ route }) {
   return (
     <Screen isFullBleed>
       <ProjectContent project={project} />
+      <Footer>
+        <ButtonRow>
+          <BuildButton projectId={project.id} />
+        </ButtonRow>
+      </Footer>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { GUTTER } from '../../constants/theme';
 import { useProjectCounts, useProjectList } from '../../hooks/useProjects';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { ROUTES } from '../../navigation/routes';
+import { ShoppingBanner } from '../shopping/ShoppingBanner';
 import { ProjectCard } from './list/ProjectCard';
 import { ProjectsEmptyState } from './list/ProjectsEmptyState';
 
@@ -34,6 +35,7 @@ export function ProjectsScreen({ navigation }) {
     return (
       <Screen>
         <TabHeader title={t('projects.title')} />
+        <ShoppingBanner style={styles.banner} />
         <ProjectsEmptyState onCreate={createProject} />
       </Screen>
     );
@@ -66,6 +68,7 @@ export function ProjectsScreen({ navigation }) {
         placeholder={t('projects.search')}
         style={styles.search}
       />
+      <ShoppingBanner style={styles.banner} />
       <View style={styles.list}>
         <QueryContent query={query}>
           {(projects) => (
@@ -89,6 +92,7 @@ export function ProjectsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginBottom: 6 },
+  banner: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 6 },
   list: { flex: 1 },
   listContent: { paddingTop: 6 },
 });

@@ -5,7 +5,8 @@ import { Button } from '../../components/controls/Button';
 import { CheckMark } from '../../components/controls/CheckMark';
 import { ListRow } from '../../components/layout/ListRow';
 import { PickerSheet } from '../../components/sheets/PickerSheet';
-import { useSetProjectOnShoppingList, useShoppingProjects } from '../../hooks/useShopping';
+import { useSetProjectOnShoppingList } from '../../hooks/useProjects';
+import { useShoppingProjects } from '../../hooks/useShopping';
 
 export function ShoppingProjectsSheet({ onClose }) {
   const { t } = useTranslation();

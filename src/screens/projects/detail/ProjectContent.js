@@ -7,8 +7,12 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { PhotoHeaderList } from '../../../components/projects/PhotoHeaderList';
 import { StepView } from '../../../components/projects/StepView';
+import { AffiliateNotice } from '../../../components/retailer/AffiliateNotice';
+import { FindAtRetailerButton } from '../../../components/retailer/FindAtRetailerButton';
+import { createLinePurchase } from '../../../domain/shopping';
 import { sortShortLinesFirst } from '../../../domain/shortfall';
 import { ROUTES } from '../../../navigation/routes';
+import { BuiltBanner } from '../../build/BuiltBanner';
 import { EmptySegment } from './EmptySegment';
 import { LinkLineSheet } from './LinkLineSheet';
 import { MatchingLinesBanner } from './MatchingLinesBanner';
@@ -33,8 +37,16 @@ export function ProjectContent({ project }) {
     else setLineToLink(line);
   }
 
-  function renderLine({ item: line }) {
-    return <ProjectLineRow line={line} onPress={openLine} />;
+  function renderLine({ item: line, index }) {
+    const isShort = line.shortfall > 0;
+    const isLastShortLine = isShort && !lines[index + 1]?.shortfall;
+    const action = isShort && <FindAtRetailerButton purchase={createLinePurchase(line)} />;
+    return (
+      <>
+        <ProjectLineRow line={line} action={action} onPress={openLine} />
+        {isLastShortLine && <AffiliateNotice style={styles.notice} />}
+      </>
+    );
   }
 
   function renderStep({ item: { text, photoPath }, index }) {
@@ -55,6 +67,7 @@ export function ProjectContent({ project }) {
   const summary = (
     <View style={styles.summary}>
       <ProjectSummary project={project} />
+      <BuiltBanner projectId={project.id} />
       <SegmentedControl
         options={[
           { value: 'lines', label: t('projects.segments.lines', { count: lines.length }) },
@@ -88,4 +101,5 @@ export function ProjectContent({ project }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 14, paddingBottom: 4 },
+  notice: { paddingBottom: 8, textAlign: 'right' },
 });

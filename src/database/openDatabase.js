@@ -5,7 +5,10 @@ import { MIGRATIONS } from './migrations';
 // Random ids scatter a bulk write over every index. With the default 2 MB cache, an import or
 // export of 5,000 parts reads and writes the same pages many times. The cache fills on demand.
 const PAGE_CACHE_KIB = 32 * 1024;
-const CONNECTION_SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
+// Eight times the default, so a large commit needs few writes. It applies to a new file only.
+const PAGE_SIZE_BYTES = 32 * 1024;
+const CONNECTION_SETTINGS = `PRAGMA page_size = ${PAGE_SIZE_BYTES};
+  PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`;
 
 /**

@@ -95,7 +95,9 @@ function streamZip(zip, write, yieldControl) {
  */
 export async function writeWorkbook(sheets, { write, yieldControl = async () => {} }) {
   const zip = new JSZip();
-  const addFile = (path, xml) => zip.file(path, xml, { createFolders: false });
+  // The native encoder is several times faster than the one that JSZip applies to a string.
+  const encoder = new TextEncoder();
+  const addFile = (path, xml) => zip.file(path, encoder.encode(xml), { createFolders: false });
   const outlines = sheets.map((sheet) => ({ name: sheet.name, range: getRange(sheet) }));
   createPackageFiles(outlines).forEach(([path, xml]) => addFile(path, xml));
 

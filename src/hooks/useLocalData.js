@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
 import { useShowError } from './useShowError';
@@ -9,8 +9,11 @@ import { useShowError } from './useShowError';
 
 const LOCAL_KEY = 'local';
 
-function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
-  const isFocused = useIsFocused();
+function useLocalQueryOptions(key, options) {
+  return createLocalQueryOptions(key, useIsFocused(), options);
+}
+
+function createLocalQueryOptions(key, isFocused, { enabled = true, ...options } = {}) {
   return {
     queryKey: [LOCAL_KEY, ...key],
     enabled: enabled && isFocused,
@@ -27,6 +30,19 @@ function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
 export function useLocalQuery(key, read, options) {
   const { database } = useServices();
   return useQuery({ ...useLocalQueryOptions(key, options), queryFn: () => read(database) });
+}
+
+/** A varying number of `{ key, read }` queries. Returns `combine` of their results. */
+export function useLocalQueries(queries, combine) {
+  const { database } = useServices();
+  const isFocused = useIsFocused();
+  return useQueries({
+    queries: queries.map(({ key, read }) => ({
+      ...createLocalQueryOptions(key, isFocused),
+      queryFn: () => read(database),
+    })),
+    combine,
+  });
 }
 
 /**

@@ -12,6 +12,9 @@ const DEFAULT_PREFERENCES = {
   lastScanBinId: null,
   /** 'a4', 'letter', or null for the one that the phone's region uses. */
   labelPaper: null,
+  hasAcceptedRules: false,
+  /** `{ ownerId, recordTitle, hiddenAt }[]`, latest first. */
+  hiddenAuthors: [],
 };
 
 export const usePreferences = create(

@@ -1,0 +1,137 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ignoreNotFound } from '../api/errors';
+import { useServices } from '../context/ServicesContext';
+import { findLocalProject } from '../database/shareRepository';
+import { filterCloudProjects } from '../domain/cloudContent';
+import { splitIntoBatches } from '../domain/collections';
+import { copyCloudPart } from '../services/cloudParts';
+import { downloadProject } from '../services/downloadProject';
+import { loadCachedPage, saveCachedPage } from '../services/libraryCache';
+import { matchCloudParts, matchCloudProjects } from '../services/libraryStock';
+import { useCloudList, useCloudQuery, useVisibleItems } from './useCloudData';
+import { useDebouncedValue } from './useDebouncedValue';
+import { useLocalMutation, useLocalQueries, useLocalQuery, useTask } from './useLocalData';
+
+const SEARCH_DELAY_MS = 250;
+const PAGE_SIZE = 20;
+
+function useSettledSearchText(typedText) {
+  const searchText = typedText.trim();
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DELAY_MS);
+  return searchText === '' ? '' : debouncedText;
+}
+
+async function fetchProjectPage(services, options) {
+  const page = await services.api.listProjects(options);
+  if (options.searchText === '' && options.page === 1) await saveCachedPage(services, page);
+  return page;
+}
+
+/**
+ * A `useCloudList` of the library's projects. The cached page stands in until the first page
+ * arrives, and is searched on the phone when the server cannot be.
+ */
+export function useLibraryProjects(typedText) {
+  const services = useServices();
+  const searchText = useSettledSearchText(typedText);
+  const list = useCloudList(['projects'], fetchProjectPage, searchText);
+  const { data: cachedPage, isPending: isCachePending } = useQuery({
+    queryKey: ['libraryCache'],
+    queryFn: () => loadCachedPage(services),
+    enabled: list.items === undefined,
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  const cachedItems = useVisibleItems(
+    useMemo(
+      () => (cachedPage ? filterCloudProjects(cachedPage.items, searchText) : undefined),
+      [cachedPage, searchText],
+    ),
+  );
+
+  if (list.items) return list;
+  if (isCachePending) return { ...list, isOffline: false, error: null };
+  const isDegraded = list.isOffline || list.error !== null;
+  const showsCache = cachedPage?.items.length > 0 && (isDegraded || searchText === '');
+  return showsCache
+    ? { ...list, items: cachedItems, updatedAt: cachedPage.savedAt, isCached: true }
+    : list;
+}
+
+/** `data` is null when the project is no longer shared. */
+export function useLibraryProject(cloudId) {
+  return useCloudQuery(['project', cloudId], ({ api }, options) =>
+    api.getProject(cloudId, options).catch(ignoreNotFound),
+  );
+}
+
+export function useCloudPartList(typedText) {
+  const searchText = useSettledSearchText(typedText);
+  return useCloudList(['parts'], ({ api }, options) => api.listParts(options), searchText);
+}
+
+/** One local query per page, so that loading a page does not compare the earlier ones again. */
+function useMatchesByCloudId(name, records, matchRecords) {
+  const queries = splitIntoBatches(records ?? [], PAGE_SIZE).map((page) => ({
+    key: [name, page.map(({ cloudId, updatedAt }) => `${cloudId}:${updatedAt}`).join()],
+    read: (database) => matchRecords(database, page),
+  }));
+  return useLocalQueries(queries, mergeResults);
+}
+
+function mergeResults(results) {
+  return Object.assign({}, ...results.map((result) => result.data));
+}
+
+/** Each project's lines with have and need, by cloud id. */
+export function useMatchedLines(cloudProjects) {
+  return useMatchesByCloudId('matchedLines', cloudProjects, matchCloudProjects);
+}
+
+/** The inventory's part for each cloud part, by cloud id. */
+export function useMatchedParts(cloudParts) {
+  return useMatchesByCloudId('matchedParts', cloudParts, matchCloudParts);
+}
+
+export function useLocalProjectOf(cloudId) {
+  return useLocalQuery(['localProjectOf', cloudId], (database) =>
+    findLocalProject(database, cloudId),
+  );
+}
+
+/** A mutation with `progress` and `cancel`. Leaving the screen cancels it too. */
+export function useDownloadProject(cloudId) {
+  const { t } = useTranslation();
+  const controllerRef = useRef(null);
+  const [progress, setProgress] = useState(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const download = useLocalMutation((services) => {
+    controllerRef.current = new AbortController();
+    setProgress(null);
+    return downloadProject(services, {
+      cloudId,
+      fallbackTitle: t('library.untitled'),
+      onProgress: setProgress,
+      signal: controllerRef.current.signal,
+    });
+  });
+  return { ...download, progress, cancel: () => controllerRef.current.abort() };
+}
+
+export function useCopyCloudPart() {
+  return useTask(copyCloudPart);
+}
+
+/** Takes a ReportInput. A record that is already gone needs no report. */
+export function useCreateReport(options) {
+  return useTask(({ api }, report) => api.createReport(report).catch(ignoreNotFound), options);
+}
+
+/** Maps a photo URL from a response to an address that may be loaded, or to null. */
+export function usePhotoUrlResolver() {
+  return useServices().api.resolvePhotoUrl;
+}

@@ -21,9 +21,13 @@ const DEFAULT_SHARE_STATUS = { isOutdated: false, hasOtherOwner: false };
 /** @returns {{ isOutdated: boolean, hasOtherOwner: boolean }} */
 export function useShareStatus(project) {
   const services = useServices();
-  const { data } = useLocalQuery(['shareStatus', project], () => getShareStatus(services, project), {
-    placeholderData: keepPreviousData,
-  });
+  const { data } = useLocalQuery(
+    ['shareStatus', project],
+    () => getShareStatus(services, project),
+    {
+      placeholderData: keepPreviousData,
+    },
+  );
   return data ?? DEFAULT_SHARE_STATUS;
 }
 

@@ -5,6 +5,8 @@ import { BuildScreen } from '../screens/build/BuildScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { BinLabelsScreen } from '../screens/labels/BinLabelsScreen';
+import { CloudPartsScreen } from '../screens/library/CloudPartsScreen';
+import { HiddenAuthorsScreen } from '../screens/library/HiddenAuthorsScreen';
 import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
 import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
@@ -14,6 +16,7 @@ import { ProjectEditScreen } from '../screens/projects/ProjectEditScreen';
 import { RetailerLinkScreen } from '../screens/retailer/RetailerLinkScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { MySharedScreen } from '../screens/sharing/MySharedScreen';
 import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +33,9 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.bins} component={BinsScreen} />
       <Stack.Screen name={ROUTES.binLabels} component={BinLabelsScreen} />
       <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
+      <Stack.Screen name={ROUTES.cloudParts} component={CloudPartsScreen} />
+      <Stack.Screen name={ROUTES.myShared} component={MySharedScreen} />
+      <Stack.Screen name={ROUTES.hiddenAuthors} component={HiddenAuthorsScreen} />
       <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
       <Stack.Screen name={ROUTES.build} component={BuildScreen} options={FORM_OPTIONS} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PartsScreen } from '../screens/parts/PartsScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -22,6 +23,11 @@ export function TabNavigator() {
         name={ROUTES.projects}
         component={ProjectsScreen}
         options={{ title: t('common.tabs.projects'), icon: 'construct' }}
+      />
+      <Tab.Screen
+        name={ROUTES.library}
+        component={LibraryScreen}
+        options={{ title: t('common.tabs.library'), icon: 'compass' }}
       />
       <Tab.Screen
         name={ROUTES.settings}

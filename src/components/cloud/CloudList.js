@@ -39,7 +39,10 @@ export function CloudList({ list, placeholder = <SkeletonRows />, emptyState, ..
   if (!list.items || (list.isPreviousSearch && list.items.length === 0)) return placeholder;
 
   return (
-    <View aria-busy={list.isPreviousSearch} style={[styles.list, list.isPreviousSearch && styles.stale]}>
+    <View
+      aria-busy={list.isPreviousSearch}
+      style={[styles.list, list.isPreviousSearch && styles.stale]}
+    >
       <List
         ref={listRef}
         data={list.items}

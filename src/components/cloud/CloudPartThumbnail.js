@@ -10,5 +10,7 @@ const PHOTO_STYLE = { width: SIZE, height: SIZE, borderRadius: getTileRadius(SIZ
 export function CloudPartThumbnail({ part }) {
   const uri = usePhotoUrlResolver()(part.thumbnailUrl);
   if (uri) return <Photo uri={uri} style={PHOTO_STYLE} />;
-  return <CategoryTile {...(part.category && suggestCategoryAppearance(part.category))} size={SIZE} />;
+  return (
+    <CategoryTile {...(part.category && suggestCategoryAppearance(part.category))} size={SIZE} />
+  );
 }

@@ -4,4 +4,9 @@ import { projectsMigration } from './003Projects';
 import { uploadedPhotosMigration } from './004UploadedPhotos';
 
 /** Append only. A database's `user_version` is the number of migrations applied to it. */
-export const MIGRATIONS = [inventoryMigration, importsMigration, projectsMigration, uploadedPhotosMigration];
+export const MIGRATIONS = [
+  inventoryMigration,
+  importsMigration,
+  projectsMigration,
+  uploadedPhotosMigration,
+];

@@ -46,7 +46,12 @@ export function CloudPartRow({ part, localPart, isCopying, onPress, onOpenMenu }
         </Text>
       )}
       {localPart && (
-        <Badge tone="success" icon="checkmark" label={t('library.parts.owned')} style={styles.badge} />
+        <Badge
+          tone="success"
+          icon="checkmark"
+          label={t('library.parts.owned')}
+          style={styles.badge}
+        />
       )}
     </ListRow>
   );

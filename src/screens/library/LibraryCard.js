@@ -17,7 +17,10 @@ export const COVER_HEIGHT = 112;
 export const LibraryCard = memo(function LibraryCard({ project, lines, isRow, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const facts = [t('library.stepCount', { count: project.stepCount }), formatDate(project.createdAt)];
+  const facts = [
+    t('library.stepCount', { count: project.stepCount }),
+    formatDate(project.createdAt),
+  ];
   const coverage = lines && describeCoverage(t, lines);
   const ownership = project.isOwner && t('library.yours');
 
@@ -27,7 +30,11 @@ export const LibraryCard = memo(function LibraryCard({ project, lines, isRow, on
       onPress={() => onPress(project)}
       style={[styles.card, isRow && styles.row]}
     >
-      <CloudProjectCover project={project} size={88} style={isRow ? styles.rowCover : styles.cover} />
+      <CloudProjectCover
+        project={project}
+        size={88}
+        style={isRow ? styles.rowCover : styles.cover}
+      />
       {ownership && <Badge label={ownership} style={styles.ownership} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={2} style={styles.title}>

@@ -43,6 +43,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outlineVariant,
   },
   cover: { height: COVER_HEIGHT, backgroundColor: colors.surfaceVariant },
-  line: { height: 12, marginHorizontal: 12, borderRadius: 6, backgroundColor: colors.surfaceVariant },
+  line: {
+    height: 12,
+    marginHorizontal: 12,
+    borderRadius: 6,
+    backgroundColor: colors.surfaceVariant,
+  },
   shortLine: { width: '45%' },
 }));

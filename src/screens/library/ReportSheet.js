@@ -44,7 +44,11 @@ export function ReportSheet({ targetType, cloudId, onClose }) {
       onClose={onClose}
     >
       {report.isError && (
-        <Banner tone="error" icon="alert-circle-outline" message={getErrorMessage(t, report.error)} />
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={getErrorMessage(t, report.error)}
+        />
       )}
       <View role="radiogroup">
         {REASONS.map((value) => (

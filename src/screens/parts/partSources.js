@@ -4,5 +4,6 @@ import { ROUTES } from '../../navigation/routes';
 export const PART_SOURCES = [
   { name: 'manual', icon: 'create-outline', route: ROUTES.partEdit },
   { name: 'retailerLink', icon: 'link-outline', route: ROUTES.retailerLink },
+  { name: 'cloud', icon: 'cloud-download-outline', route: ROUTES.cloudParts },
   { name: 'import', icon: 'document-text-outline', route: ROUTES.import },
 ];

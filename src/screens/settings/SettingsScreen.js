@@ -12,6 +12,7 @@ import { ROUTES } from '../../navigation/routes';
 import { RetailerRegionRow } from '../retailer/RetailerRegionRow';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
+import { LibrarySection } from './LibrarySection';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }) {
             />
           </RowCard>
         </Section>
+        <LibrarySection />
         <Section title={t('settings.data')}>
           <RowCard>
             <ExportRow partCount={counts?.partCount} />

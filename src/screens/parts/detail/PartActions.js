@@ -8,6 +8,7 @@ import { createPartPurchase } from '../../../domain/shopping';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useRetailerVisit } from '../../../hooks/useRetailer';
 import { ActionTile } from './ActionTile';
+import { PublishTile } from './PublishTile';
 
 export function PartActions({ part }) {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function PartActions({ part }) {
           label={t('retailer.find')}
           onPress={() => openSearch(purchase)}
         />
+        <PublishTile part={part} />
       </View>
       {listing && (
         <ListingCard hasChevron listing={listing} onPress={() => openListing(purchase, listing)} />

@@ -27,10 +27,14 @@ export function createFakeFileStore() {
     return bytesByUri.get(uri).slice();
   }
 
-  function writeUri(uri, content) {
+  function assertDiskHasSpace(uri) {
     if (isDiskFull) {
       throw new Error(`ENOSPC: no space left on device, writing "${uri}"`);
     }
+  }
+
+  function writeUri(uri, content) {
+    assertDiskHasSpace(uri);
     bytesByUri.set(uri, new Uint8Array(Buffer.from(content)));
     return uri;
   }
@@ -65,12 +69,14 @@ export function createFakeFileStore() {
     },
     async createCacheFile(fileName) {
       const uri = writeUri(createCacheUri(fileName), '');
+      const chunks = [];
       return {
         uri,
         async write(bytes) {
-          writeUri(uri, Buffer.concat([bytesByUri.get(uri), bytes]));
+          assertDiskHasSpace(uri);
+          chunks.push(Buffer.from(bytes));
         },
-        close: async () => uri,
+        close: async () => writeUri(uri, Buffer.concat(chunks)),
         async discard() {
           bytesByUri.delete(uri);
         },

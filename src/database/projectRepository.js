@@ -42,6 +42,10 @@ export async function getProject(database, projectId) {
   };
 }
 
+export function createProjectSearchText({ title, description }) {
+  return normalizeSearchText(`${title}\n${description}`);
+}
+
 /**
  * Validates and stores a project's whole content (`projectSchema`): a new project without `id`.
  * `sourceCloudId` and `isOnShoppingList` apply to a new project only. Returns the project's id.
@@ -53,7 +57,7 @@ export function saveProject(
   return database.transaction(async (transaction) => {
     const { title, description, photoPaths, steps, lines } = parseOrThrow(projectSchema, fields);
     const projectId = id ?? transaction.createId();
-    const searchText = normalizeSearchText(`${title}\n${description}`);
+    const searchText = createProjectSearchText({ title, description });
     const now = Date.now();
 
     if (id) {

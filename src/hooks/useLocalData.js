@@ -80,6 +80,12 @@ export function useRefreshLocalData() {
   };
 }
 
+/** Like `useRefreshLocalData`, and no screen shows its old result in the meantime. */
+export function useResetLocalData() {
+  const queryClient = useQueryClient();
+  return () => queryClient.resetQueries({ queryKey: [LOCAL_KEY] });
+}
+
 /**
  * A task that writes no local data. A failure shows in the snackbar unless `options.onError`
  * replaces that.

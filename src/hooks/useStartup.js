@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 
 import { FONT_ASSETS } from '../constants/fonts';
 import { i18n, resolveLanguageTag } from '../i18n/i18n';
+import { applyPendingPreferences } from '../services/backup/restoreBackup';
 import { startServices } from '../services/startServices';
-import { loadPreferences, usePreferences } from '../stores/preferencesStore';
+import { loadPreferences, replacePreferences, usePreferences } from '../stores/preferencesStore';
 
 /** Everything that precedes the first screen. The query's `data` is the started services. */
 export function useStartup(services) {
@@ -36,6 +37,7 @@ async function startApp(services) {
     loadPreferences(services.keyValueStorage).then(() => applyLanguage(services)),
   ]);
   if (result.status === 'rejected') throw result.reason;
+  await applyPendingPreferences(result.value.database, replacePreferences);
   return result.value;
 }
 

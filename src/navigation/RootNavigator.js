@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { BinsScreen } from '../screens/bins/BinsScreen';
 import { BuildScreen } from '../screens/build/BuildScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
@@ -36,6 +37,7 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.cloudParts} component={CloudPartsScreen} />
       <Stack.Screen name={ROUTES.myShared} component={MySharedScreen} />
       <Stack.Screen name={ROUTES.hiddenAuthors} component={HiddenAuthorsScreen} />
+      <Stack.Screen name={ROUTES.backup} component={BackupScreen} />
       <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
       <Stack.Screen name={ROUTES.build} component={BuildScreen} options={FORM_OPTIONS} />

@@ -1,4 +1,5 @@
 import { forEachExportPart } from '../database/exportRepository';
+import { formatLocalIsoDate } from '../domain/dates';
 import { DomainError } from '../domain/DomainError';
 import { appendPartRows, createPartSheets } from '../domain/xlsx/partSheets';
 import { writeWorkbook } from '../domain/xlsx/writeWorkbook';
@@ -8,11 +9,6 @@ const WORKBOOK_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   uti: 'org.openxmlformats.spreadsheetml.sheet',
 };
-
-function formatLocalIsoDate(date) {
-  const numbers = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return numbers.map((number) => String(number).padStart(2, '0')).join('-');
-}
 
 async function writeCacheFile(fileStore, fileName, sheets) {
   let file = null;

@@ -3,10 +3,12 @@ import { findUnusedPhotoPaths } from '../database/photoRepository';
 import { DomainError } from '../domain/DomainError';
 import {
   createPhotoPath,
+  getPhotoFilePaths,
   getPhotoPathOfFile,
   getThumbnailPath,
   PHOTO_DIRECTORY,
 } from '../domain/photoPath';
+import { createThrottledYield } from './yieldToEventLoop';
 
 const JPEG_QUALITY = 0.8;
 
@@ -40,7 +42,11 @@ export async function storePhoto({ imageProcessor, fileStore, crypto }, sourceUr
 export async function deleteUnusedPhotos({ database, fileStore }, photoPaths) {
   const uniquePaths = [...new Set(photoPaths.filter(Boolean))];
   const unusedPaths = await findUnusedPhotoPaths(database, uniquePaths).catch(() => []);
-  for (const photoPath of unusedPaths) await deletePhotoFiles(fileStore, photoPath);
+  const yieldControl = createThrottledYield();
+  for (const photoPath of unusedPaths) {
+    await deletePhotoFiles(fileStore, photoPath);
+    await yieldControl();
+  }
 }
 
 /** Deletes what a killed app left behind. Only safe at the start, when no form holds a draft. */
@@ -50,6 +56,5 @@ export async function deleteOrphanedPhotos(services) {
 }
 
 async function deletePhotoFiles(fileStore, photoPath) {
-  const paths = [photoPath, getThumbnailPath(photoPath)];
-  await Promise.allSettled(paths.map((path) => fileStore.deleteFile(path)));
+  await Promise.allSettled(getPhotoFilePaths(photoPath).map((path) => fileStore.deleteFile(path)));
 }

@@ -22,7 +22,8 @@ export async function startServices(services) {
   ]);
 
   // Orphaned files only cost space, so the start neither waits for this nor fails with it.
-  deleteOrphanedPhotos(startedServices).catch(() => {});
+  // A restore does wait, since it may take an orphaned file back into use.
+  startedServices.photoCleanup = deleteOrphanedPhotos(startedServices).catch(() => {});
 
   return startedServices;
 }

@@ -15,6 +15,8 @@ const DEFAULT_PREFERENCES = {
   hasAcceptedRules: false,
   /** `{ ownerId, recordTitle, hiddenAt }[]`, latest first. */
   hiddenAuthors: [],
+  /** When the latest backup was made, on this phone or on the one that it was restored from. */
+  lastBackupAt: null,
 };
 
 export const usePreferences = create(
@@ -33,4 +35,9 @@ export function loadPreferences(keyValueStorage) {
 
 export function setPreferences(changes) {
   usePreferences.setState(changes);
+}
+
+/** Omitted preferences return to their defaults. Resolves once they are stored. */
+export async function replacePreferences(preferences) {
+  await usePreferences.setState({ ...DEFAULT_PREFERENCES, ...preferences }, true);
 }

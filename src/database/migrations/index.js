@@ -2,6 +2,7 @@ import { inventoryMigration } from './001Inventory';
 import { importsMigration } from './002Imports';
 import { projectsMigration } from './003Projects';
 import { uploadedPhotosMigration } from './004UploadedPhotos';
+import { backupMigration } from './005Backup';
 
 /** Append only. A database's `user_version` is the number of migrations applied to it. */
 export const MIGRATIONS = [
@@ -9,4 +10,5 @@ export const MIGRATIONS = [
   importsMigration,
   projectsMigration,
   uploadedPhotosMigration,
+  backupMigration,
 ];

@@ -10,6 +10,7 @@ import { useInventoryCounts } from '../../hooks/usePartList';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { ROUTES } from '../../navigation/routes';
 import { RetailerRegionRow } from '../retailer/RetailerRegionRow';
+import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
 import { LibrarySection } from './LibrarySection';
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }) {
         <Section title={t('settings.data')}>
           <RowCard>
             <ExportRow partCount={counts?.partCount} />
+            <BackupSettingsRow />
           </RowCard>
         </Section>
         <Section title={t('settings.preferences')}>

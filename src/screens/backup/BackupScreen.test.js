@@ -1,0 +1,214 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createBackupBytes,
+  dumpInstall,
+  openWorkshop,
+  restoreBytes,
+} from '../../../dev/testing/backup';
+import { openTestServices } from '../../../dev/testing/inventory';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { usePreferences } from '../../stores/preferencesStore';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function createOtherBackup(options) {
+  return createBackupBytes((await openWorkshop('A')).services, options);
+}
+
+/** Renders the app on `services`, by default a workshop whose first part is B-555. */
+async function renderWorkshop(services) {
+  const app = await renderApp({ services: services ?? (await openWorkshop('B')).services });
+  const pressButton = async (name) => app.user.press(await findButton(name));
+  return {
+    ...app,
+    pressButton,
+    async openBackupScreen() {
+      await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
+      await pressButton(/Back up and restore/);
+    },
+    async pickFile(content) {
+      app.services.documentPicker.setNextFile('backup.zip', content);
+      await pressButton(/Restore from a backup/);
+    },
+  };
+}
+
+async function renderBackupScreen(services) {
+  const app = await renderWorkshop(services);
+  await app.openBackupScreen();
+  return app;
+}
+
+/** Holds the backup at its first photo until the returned function is called. */
+function pausePhotoReads({ fileStore }) {
+  const { readBytes } = fileStore;
+  let resume;
+  const pause = new Promise((resolve) => {
+    resume = resolve;
+  });
+  fileStore.readBytes = (path) => pause.then(() => readBytes(path));
+  return () => act(async () => resume());
+}
+
+test('Settings says when there is no backup', async () => {
+  const { user } = await renderWorkshop();
+
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(await findButton(/Back up and restore.*No backup yet/)).toBeOnTheScreen();
+});
+
+test('a backup is shared, and Settings shows its date', async () => {
+  const { services, pressButton } = await renderBackupScreen();
+
+  await pressButton('Back up now');
+  await screen.findByText('Backup made');
+  await pressButton('Back');
+
+  expect(services.shareSheet.sharedFiles).toHaveLength(1);
+  expect(await findButton(/Back up and restore.*Last backup \w+ \d+/)).toBeOnTheScreen();
+});
+
+test('a running backup shows progress and keeps the screen awake', async () => {
+  const { services, pressButton } = await renderBackupScreen();
+  const resume = pausePhotoReads(services);
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
+  expect(services.system.wakeLockCount).toBe(1);
+  await resume();
+  await screen.findByText('Backup made');
+  expect(services.system.wakeLockCount).toBe(0);
+});
+
+test('a canceled backup shares nothing and records no date', async () => {
+  const { services, pressButton } = await renderBackupScreen();
+  const resume = pausePhotoReads(services);
+  await pressButton('Back up now');
+
+  await pressButton('Cancel');
+  await resume();
+
+  expect(await screen.findByRole('heading', { name: 'No backup yet' })).toBeOnTheScreen();
+  expect(screen.queryByText('No backup was made')).not.toBeOnTheScreen();
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+});
+
+test('leaving during a backup asks first', async () => {
+  const { services, pressButton } = await renderBackupScreen();
+  pausePhotoReads(services);
+  await pressButton('Back up now');
+  await screen.findByRole('progressbar');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText("Stop before it's finished?")).toBeOnTheScreen();
+});
+
+test('a backup on a full disk names the cause', async () => {
+  const { services, pressButton } = await renderBackupScreen();
+  services.fileStore.setDiskFull(true);
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No backup yet' })).toBeOnTheScreen();
+});
+
+test('a backup says how many photos were missing', async () => {
+  const { services, photoPath } = await openWorkshop('B');
+  await services.fileStore.deleteFile(photoPath);
+  const { pressButton } = await renderBackupScreen(services);
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByText(/^1 photo is no longer on this phone/)).toBeOnTheScreen();
+});
+
+test('a file that is not a backup is refused with the reason', async () => {
+  const { pickFile } = await renderBackupScreen();
+
+  await pickFile('MPN,Qty');
+
+  expect(await screen.findByText(/isn't a Tinkertray backup/)).toBeOnTheScreen();
+});
+
+test('the review compares the phone with the backup and warns of the loss', async () => {
+  const { pickFile } = await renderBackupScreen();
+
+  await pickFile(await createBackupBytes(await openTestServices()));
+
+  expect(await screen.findByLabelText('Parts: 2 now, 0 in the backup')).toBeOnTheScreen();
+  expect(screen.getByText('This replaces everything in Tinkertray')).toBeOnTheScreen();
+});
+
+test('canceling the review changes nothing', async () => {
+  const { services, pickFile, pressButton } = await renderBackupScreen();
+  const expectedDump = await dumpInstall(services);
+  await pickFile(await createOtherBackup());
+  await findButton('Replace all');
+
+  await pressButton('Cancel');
+
+  expect(await findButton('Back up now')).toBeOnTheScreen();
+  expect(await dumpInstall(services)).toEqual(expectedDump);
+});
+
+test('backing up first returns to the review', async () => {
+  const { pickFile, pressButton } = await renderBackupScreen();
+  await pickFile(await createOtherBackup());
+
+  await pressButton('Back up this phone first');
+
+  expect(await screen.findByText('Backup made')).toBeOnTheScreen();
+  expect(await findButton('Replace all')).toBeOnTheScreen();
+});
+
+test('after a restore the parts list shows the restored parts only, unfiltered', async () => {
+  const { openBackupScreen, pickFile, pressButton, user } = await renderWorkshop();
+  await user.press(await screen.findByRole('radio', { name: /B timers/ }));
+  await openBackupScreen();
+  await pickFile(await createOtherBackup());
+
+  await pressButton('Replace all');
+
+  expect(await findButton(/A-R1/)).toBeOnTheScreen();
+  expect(screen.queryByText('B-555', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test("a restore applies the backup's preferences", async () => {
+  const { pickFile, pressButton } = await renderBackupScreen(await openTestServices());
+  await pickFile(await createOtherBackup({ preferences: { appearance: 'dark' } }));
+  await screen.findByLabelText('Parts: 0 now, 2 in the backup');
+
+  await pressButton('Restore');
+  await screen.findByText('Your backup is restored');
+
+  expect(usePreferences.getState().appearance).toBe('dark');
+});
+
+test('a restore that fails says so and can be tried again', async () => {
+  const { services, pickFile, pressButton } = await renderBackupScreen();
+  await pickFile(await createOtherBackup());
+  await findButton('Replace all');
+  services.sqlite.failAtWrite(5);
+
+  await pressButton('Replace all');
+  await screen.findByText('Not restored. Nothing was changed.');
+  await pressButton('Replace all');
+
+  expect(await findButton(/A-555/)).toBeOnTheScreen();
+});
+
+test('preferences that a restore could not store are applied at the next start', async () => {
+  const services = await openTestServices();
+  await restoreBytes(services, await createOtherBackup({ preferences: { appearance: 'dark' } }), {
+    savePreferences: () => Promise.reject(new Error('disk is full')),
+  });
+
+  await renderApp({ services });
+
+  expect(usePreferences.getState().appearance).toBe('dark');
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Footer } from '../../components/layout/Footer';
+import { Header } from '../../components/layout/Header';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { LeaveGuard } from '../../components/sheets/LeaveGuard';
+import { Text } from '../../components/Text';
+
+const ICONS = {
+  backup: 'archive-outline',
+  inspection: 'shield-checkmark-outline',
+  restore: 'refresh-outline',
+};
+
+/** @param {{ kind: keyof ICONS, task: { progress: number, cancel: () => void } }} props */
+export function TaskProgress({ kind, task }) {
+  const { t } = useTranslation();
+  const title = t(`backup.progress.${kind}.title`);
+  return (
+    <>
+      <Header title={t('backup.title')} />
+      <ScrollContent contentStyle={styles.content}>
+        <EmptyState
+          icon={ICONS[kind]}
+          title={title}
+          message={t(`backup.progress.${kind}.message`)}
+          style={styles.description}
+        />
+        <ProgressBar progress={task.progress} label={title} style={styles.bar} />
+        <Text aria-hidden variant="rowTitle" style={styles.percent}>
+          {t('backup.progress.percent', { progress: task.progress })}
+        </Text>
+      </ScrollContent>
+      <Footer>
+        <Button variant="secondary" label={t('common.cancel')} onPress={task.cancel} />
+      </Footer>
+      <LeaveGuard
+        isActive
+        title={t('backup.progress.stop.title')}
+        message={t('backup.progress.stop.message')}
+        confirmLabel={t('backup.progress.stop.confirm')}
+        cancelLabel={t('backup.progress.stop.cancel')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  description: { paddingTop: 0, paddingBottom: 14 },
+  bar: { height: 8, marginHorizontal: 24 },
+  percent: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

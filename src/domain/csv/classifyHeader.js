@@ -17,11 +17,16 @@ function splitWords(text) {
 
 const toKey = (text) => splitWords(text).join('');
 
+function listKeys(entry) {
+  if (typeof entry === 'string') return [toKey(entry)];
+  const [firstKeys, secondKeys] = entry.map((names) => names.map(toKey));
+  return firstKeys.flatMap((first) => secondKeys.flatMap((last) => [first + last, last + first]));
+}
+
 function indexNames(namesByKind) {
   const index = new Map();
   for (const [kind, names] of Object.entries(namesByKind)) {
-    names.forEach((name, rank) => {
-      const key = toKey(name);
+    names.flatMap(listKeys).forEach((key, rank) => {
       if (!index.has(key)) index.set(key, { kind, rank });
     });
   }
@@ -32,9 +37,10 @@ function indexNames(namesByKind) {
 let indexes = null;
 
 function findByKeyword(header) {
-  const words = splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
   // "Drawer 3" is a data cell, and a sentence is a title.
-  if (words.length > MAX_KEYWORD_HEADER_WORD_COUNT || /\d/.test(header)) return null;
+  if (/\d/.test(header)) return null;
+  const words = splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  if (words.length > MAX_KEYWORD_HEADER_WORD_COUNT) return null;
   const kinds = words.map((word) => indexes.keywords.get(word)?.kind);
   const kind = Object.keys(HEADER_KEYWORDS).find((candidate) => kinds.includes(candidate));
   return kind ? { kind, rank: KEYWORD_RANK } : null;

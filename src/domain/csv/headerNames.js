@@ -1,10 +1,5 @@
 const splitNames = (text) => text.split(',').map((name) => name.trim());
 
-const combineNames = (firstNames, secondNames) =>
-  firstNames.flatMap((first) =>
-    secondNames.flatMap((last) => [first + ' ' + last, last + ' ' + first]),
-  );
-
 const MANUFACTURERS =
   splitNames(`manufacturer, manufacturers, manufacture, mfr, mfg, mfgr, manf, manuf, mf,
   producer, hersteller, herst, fabricant, fabricante, fab`);
@@ -31,12 +26,13 @@ const NUMBER_SUFFIXES = [
 
 /**
  * Column names by kind, in English, German, French and Spanish, the preferred name first. Case,
- * accents, spacing and punctuation are ignored, and "#" reads as "no".
+ * accents, spacing and punctuation are ignored, and "#" reads as "no". A pair of lists stands for
+ * every name of one followed by a name of the other, in either order.
  */
 export const HEADER_NAMES = {
   manufacturerPartNumber: [
     ...splitNames('mpn, mfn, mfpn, htn, original symbol'),
-    ...combineNames(MANUFACTURERS, NUMBER_SUFFIXES),
+    [MANUFACTURERS, NUMBER_SUFFIXES],
   ],
   partNumber: [
     ...PART_NUMBERS,
@@ -45,7 +41,7 @@ export const HEADER_NAMES = {
   sku: [
     ...splitNames(`sku, spn, order code, bestellnummer, bestell nr, best nr, code commande,
       código de pedido, rs stock no, asin`),
-    ...combineNames([...SUPPLIERS, ...SHOPS], NUMBER_SUFFIXES),
+    [[...SUPPLIERS, ...SHOPS], NUMBER_SUFFIXES],
     ...SHOPS,
   ],
   // Part numbers in one file, and schematic designators or plain names in another.
@@ -54,7 +50,7 @@ export const HEADER_NAMES = {
   brand: [
     ...splitNames('brand, brand name, marke, marque, marca'),
     ...MANUFACTURERS,
-    ...combineNames(MANUFACTURERS, ['name', 'nom', 'nombre']),
+    [MANUFACTURERS, ['name', 'nom', 'nombre']],
     ...splitNames('make, maker, fabrikat'),
   ],
   category: splitNames(`category, category name, categories, kategorie, catégorie, categoría,

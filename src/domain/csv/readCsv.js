@@ -121,6 +121,7 @@ export async function readCsv(
   const decodedText = decodeCsv(bytes, encoding);
   const text = decodedText.replace(DELIMITER_DECLARATION, '');
   const delimiter = DELIMITER_DECLARATION.exec(decodedText)?.[1] ?? detectDelimiter(text);
+  await yieldControl();
   const rows = await parseRows(removeSpacesBeforeQuotes(text, delimiter), delimiter, yieldControl);
   if (rows.every((row) => SEPARATORS_ONLY.test(row.cells.join('')))) {
     throw new DomainError('import.emptyFile', `file of ${bytes.length} bytes has no cells`);

@@ -37,50 +37,53 @@ export function PlannedRow({ row, defaultBin, isPartsList = false }) {
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {row.label}
+      <View style={styles.main}>
+        <View style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {row.label}
+          </Text>
+          {details !== '' && (
+            <Text variant="secondary" numberOfLines={1}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {part && (
+          <View style={styles.stock}>
+            <Text variant="header">{formatNumber(row.quantity)}</Text>
+            {binNames.length > 0 && <Badge icon="file-tray-outline" label={binNames.join(', ')} />}
+          </View>
+        )}
+      </View>{' '}
+      <View style={styles.status}>
+        <Text variant="caption" style={styles.rowNumber}>
+          {t('import.row', { rowNumber: row.rowNumber })}
         </Text>
-        {details !== '' && (
-          <Text variant="secondary" numberOfLines={1}>
-            {details}
-          </Text>
-        )}
-        <View style={styles.status}>
-          <Text variant="caption" style={styles.rowNumber}>
-            {t('import.row', { rowNumber: row.rowNumber })}
-          </Text>
-          <Icon name={icon} size={14} color={color} style={styles.statusIcon} />
-          <Text variant="caption" color={color} numberOfLines={4} style={styles.statusText}>
-            {t(`import.preview.status.${status}`, {
-              part: target && getPartName(target),
-              rowNumber: row.firstRowNumber,
-              reason: problem && t(`import.rowProblems.${problem.name}`, problem.details),
-            })}
-          </Text>
-        </View>
-        {row.status === 'new' && possibleMatch && (
-          <Text variant="caption" color="link">
-            {t('import.preview.possibleMatch', { part: getPartName(possibleMatch) })}
-          </Text>
-        )}
+        <Icon name={icon} size={14} color={color} style={styles.statusIcon} />
+        <Text variant="caption" color={color} numberOfLines={4} style={styles.statusText}>
+          {t(`import.preview.status.${status}`, {
+            part: target && getPartName(target),
+            rowNumber: row.firstRowNumber,
+            reason: problem && t(`import.rowProblems.${problem.name}`, problem.details),
+          })}
+        </Text>
       </View>
-      {part && (
-        <View style={styles.stock}>
-          <Text variant="header">{formatNumber(row.quantity)}</Text>
-          {binNames.length > 0 && <Badge icon="file-tray-outline" label={binNames.join(', ')} />}
-        </View>
+      {row.status === 'new' && possibleMatch && (
+        <Text variant="caption" color="link">
+          {t('import.preview.possibleMatch', { part: getPartName(possibleMatch) })}
+        </Text>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  row: { paddingVertical: 10 },
+  main: { flexDirection: 'row', gap: 12 },
   texts: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', gap: 5, paddingTop: 2 },
   rowNumber: { paddingRight: 3 },
   statusIcon: { paddingTop: 1 },
   statusText: { flex: 1 },
-  stock: { maxWidth: '36%', alignItems: 'flex-end', gap: 3 },
+  stock: { maxWidth: '36%', alignItems: 'flex-end', gap: 1 },
 });

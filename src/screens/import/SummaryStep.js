@@ -48,6 +48,7 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
         }
         title={t('import.summary.title', { importedCount, skippedCount: skippedRows.length })}
         message={plan.fileName}
+        style={styles.outcome}
       />
       <RowCard>
         {listCounts(summary, result, isPartsList).map(([name, count]) => (
@@ -110,4 +111,5 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
 
 const styles = StyleSheet.create({
   header: { gap: 18 },
+  outcome: { paddingHorizontal: 0, paddingTop: 16, paddingBottom: 6 },
 });

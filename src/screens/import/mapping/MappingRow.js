@@ -33,7 +33,7 @@ export function MappingRow({ field, table, columnIndexes, onPress }) {
       style={styles.row}
     >
       <View style={[styles.texts, isSideBySide && styles.sideBySide]}>
-        <Text variant="label" style={isSideBySide && styles.label}>
+        <Text variant={isSideBySide ? 'label' : 'section'} style={isSideBySide && styles.label}>
           {label}
         </Text>
         <View style={isSideBySide && styles.columns}>

@@ -28,23 +28,23 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <Animated.View
-        entering={FadeIn}
-        exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-        style={styles.scrim}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={styles.fill}
-        />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
         style={[styles.container, { paddingTop: top + 24 }]}
       >
+        <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+          style={styles.scrim}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={styles.fill}
+          />
+        </Animated.View>
         <Animated.View
           entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
           exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
@@ -94,7 +94,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

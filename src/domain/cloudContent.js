@@ -48,19 +48,22 @@ export function createCloudLines(cloudParts) {
  * Links lines to the parts that match exactly, one line per part, as a download stores them. A
  * repeated part that would raise its line above the limit stays free text.
  *
- * @returns {object[]} The lines with `partId`, `part`, `onHandQuantity` and `shortfall`.
+ * @returns {object[]} The lines with `partId`, `part`, `onHandQuantity` and `shortfall`. A
+ *   free-text line with a possible match has it as `match`.
  */
 export function matchCloudLines(partIndex, lines) {
   const matchedLines = [];
   const linesByPartId = new Map();
   for (const line of lines) {
-    const { part = null } = findMatchingPart(partIndex, line);
+    const match = findMatchingPart(partIndex, line);
+    const part = match.part ?? null;
     const firstLine = linesByPartId.get(part?.id);
     if (firstLine && firstLine.requiredQty + line.requiredQty <= MAX_QUANTITY) {
       firstLine.requiredQty += line.requiredQty;
       continue;
     }
     const matchedLine = { ...line, part: firstLine ? null : part };
+    if (match.kind === 'possible') matchedLine.match = match;
     if (matchedLine.part) linesByPartId.set(part.id, matchedLine);
     matchedLines.push(matchedLine);
   }

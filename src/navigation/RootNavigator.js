@@ -8,6 +8,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { BinLabelsScreen } from '../screens/labels/BinLabelsScreen';
 import { CloudPartsScreen } from '../screens/library/CloudPartsScreen';
 import { HiddenAuthorsScreen } from '../screens/library/HiddenAuthorsScreen';
+import { LibraryProjectScreen } from '../screens/library/LibraryProjectScreen';
 import { PartCollectionScreen } from '../screens/parts/PartCollectionScreen';
 import { PartDetailScreen } from '../screens/parts/PartDetailScreen';
 import { PartEditScreen } from '../screens/parts/PartEditScreen';
@@ -34,6 +35,7 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.bins} component={BinsScreen} />
       <Stack.Screen name={ROUTES.binLabels} component={BinLabelsScreen} />
       <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
+      <Stack.Screen name={ROUTES.libraryProject} component={LibraryProjectScreen} />
       <Stack.Screen name={ROUTES.cloudParts} component={CloudPartsScreen} />
       <Stack.Screen name={ROUTES.myShared} component={MySharedScreen} />
       <Stack.Screen name={ROUTES.hiddenAuthors} component={HiddenAuthorsScreen} />

@@ -18,7 +18,7 @@ export const LibraryCard = memo(function LibraryCard({ project, lines, isRow, on
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const facts = [
-    t('library.stepCount', { count: project.stepCount }),
+    t('projects.stepCount', { count: project.stepCount }),
     formatDate(project.createdAt),
   ];
   const coverage = lines && describeCoverage(t, lines);

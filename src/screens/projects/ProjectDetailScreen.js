@@ -5,6 +5,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useProject } from '../../hooks/useProjects';
 import { BuildButton } from '../build/BuildButton';
+import { ShareButton, ShareOfflineNote } from '../sharing/ShareButton';
 import { DeletedProjectState } from './DeletedProjectState';
 import { ProjectContent } from './detail/ProjectContent';
 
@@ -26,8 +27,10 @@ export function ProjectDetailScreen({ route }) {
       <ProjectContent project={project} />
       <Footer>
         <ButtonRow>
+          <ShareButton project={project} />
           <BuildButton projectId={project.id} />
         </ButtonRow>
+        <ShareOfflineNote />
       </Footer>
     </Screen>
   );

@@ -8,13 +8,8 @@ const APPEARANCES = {
   failed: { icon: 'cloud-offline-outline', tone: 'error' },
 };
 
-/** Null for a local project. */
-export function describeShareState(t, shareState) {
-  return shareState === 'local' ? null : t(`sharing.badge.${shareState}`);
-}
-
 export function ShareBadge({ shareState }) {
   const { t } = useTranslation();
-  const label = describeShareState(t, shareState);
-  return label && <Badge {...APPEARANCES[shareState]} label={label} />;
+  if (shareState === 'local') return null;
+  return <Badge {...APPEARANCES[shareState]} label={t(`sharing.badge.${shareState}`)} />;
 }

@@ -37,11 +37,11 @@ export function ShareProjectSheet({ project, onConfirm, onClose }) {
       <View style={styles.wrap}>
         <Badge
           icon="image-outline"
-          label={t('sharing.project.photoCount', { count: photoPaths.length })}
+          label={t('projects.photoCount', { count: photoPaths.length })}
         />
         <Badge
           icon="list-outline"
-          label={t('library.stepCount', { count: project.steps.length })}
+          label={t('projects.stepCount', { count: project.steps.length })}
         />
         <Badge
           icon="hardware-chip-outline"

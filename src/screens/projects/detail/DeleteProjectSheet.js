@@ -6,11 +6,13 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { getProjectPhotoPaths } from '../../../domain/project';
 import { useDeleteProject } from '../../../hooks/useProjects';
 import { showSnackbar } from '../../../stores/snackbarStore';
+import { UnshareOffer, useUnshareOffer } from '../../sharing/UnshareOffer';
 
 export function DeleteProjectSheet({ project, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletion = useDeleteProject();
+  const unshareOffer = useUnshareOffer(project);
   const losses = [
     ['projects.photoCount', getProjectPhotoPaths(project).length],
     ['projects.stepCount', project.steps.length],
@@ -34,8 +36,8 @@ export function DeleteProjectSheet({ project, onClose }) {
       title={t('projects.deletion.title', { title: project.title })}
       message={t('projects.deletion.message')}
       confirmLabel={t('common.delete')}
-      isLoading={deletion.isPending}
-      onConfirm={confirmDeletion}
+      isLoading={deletion.isPending || unshareOffer.isPending}
+      onConfirm={() => unshareOffer.runBefore(confirmDeletion)}
       onClose={onClose}
     >
       {losses.length > 0 && (
@@ -46,6 +48,7 @@ export function DeleteProjectSheet({ project, onClose }) {
           message={losses.join(' · ')}
         />
       )}
+      <UnshareOffer offer={unshareOffer} />
     </ConfirmSheet>
   );
 }

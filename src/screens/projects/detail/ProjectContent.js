@@ -13,6 +13,7 @@ import { createLinePurchase } from '../../../domain/shopping';
 import { sortShortLinesFirst } from '../../../domain/shortfall';
 import { ROUTES } from '../../../navigation/routes';
 import { BuiltBanner } from '../../build/BuiltBanner';
+import { ShareStatus } from '../../sharing/ShareStatus';
 import { EmptySegment } from './EmptySegment';
 import { LinkLineSheet } from './LinkLineSheet';
 import { MatchingLinesBanner } from './MatchingLinesBanner';
@@ -67,6 +68,7 @@ export function ProjectContent({ project }) {
   const summary = (
     <View style={styles.summary}>
       <ProjectSummary project={project} />
+      <ShareStatus project={project} />
       <BuiltBanner projectId={project.id} />
       <SegmentedControl
         options={[

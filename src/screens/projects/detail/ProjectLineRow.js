@@ -27,7 +27,7 @@ export function ProjectLineRow({ line, action, onPress }) {
         title={getPartTitle(line)}
         trailing={!isShort && <Icon name="checkmark-circle" size={22} color="success" />}
         action={isActionBeside && action}
-        onPress={() => onPress(line)}
+        onPress={onPress && (() => onPress(line))}
       >
         {line.partNumber !== '' && line.description !== '' && (
           <Text variant="secondary" numberOfLines={1}>

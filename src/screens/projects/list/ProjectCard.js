@@ -8,6 +8,7 @@ import { ProjectThumbnail } from '../../../components/projects/ProjectThumbnail'
 import { ReadinessBadge, ReadinessBar } from '../../../components/projects/Readiness';
 import { Text } from '../../../components/Text';
 import { ROUTES } from '../../../navigation/routes';
+import { ShareBadge } from '../../sharing/ShareBadge';
 
 /** An item of `listProjects`. */
 export const ProjectCard = memo(function ProjectCard({ project }) {
@@ -30,6 +31,7 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
         <Text variant="caption">{counts.join(' · ')}</Text>
         <View style={styles.badges}>
           <ReadinessBadge shortfall={project.shortfall} />
+          <ShareBadge shareState={project.shareState} />
         </View>
         <ReadinessBar readiness={project} style={styles.progress} />
       </View>

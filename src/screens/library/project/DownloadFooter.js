@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TransferProgress } from '../../../components/cloud/TransferProgress';
+import { Button } from '../../../components/controls/Button';
+import { Footer } from '../../../components/layout/Footer';
+import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { OpenLocalProjectButton } from './OpenLocalProjectButton';
+
+/** Download, its progress, or the way to the project that is already on this phone. */
+export function DownloadFooter({ download, localProject, onDownload }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (download.isPending) {
+    return (
+      <Footer>
+        <View style={styles.row}>
+          <View style={styles.progress}>
+            <TransferProgress
+              progress={download.progress}
+              label={t('library.download.running')}
+              photoLabelKey="library.download.progress"
+            />
+          </View>
+          <Button variant="outline" label={t('common.cancel')} onPress={download.cancel} />
+        </View>
+      </Footer>
+    );
+  }
+  if (localProject) {
+    return (
+      <Footer>
+        <OpenLocalProjectButton localProject={localProject} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer>
+      <Button
+        icon="download-outline"
+        label={t('library.download.action')}
+        disabled={!isOnline}
+        onPress={onDownload}
+      />
+      {!isOnline && (
+        <Text variant="caption" style={styles.note}>
+          {t('library.needsConnection')}
+        </Text>
+      )}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 16 },
+  progress: { flex: 1 },
+  note: { textAlign: 'center' },
+});

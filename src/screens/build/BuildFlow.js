@@ -119,7 +119,7 @@ export function BuildFlow({ project: loadedProject }) {
         <FinishBuildSheet
           plan={plan}
           untickedCount={tickedCount > 0 ? plan.picks.length - tickedCount : 0}
-          isLoading={recordBuild.isPending}
+          isLoading={recordBuild.isPending || recordBuild.isSuccess}
           onConfirm={finishBuild}
           onClose={() => setIsFinishing(false)}
         />

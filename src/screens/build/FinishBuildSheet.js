@@ -1,28 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { Sheet } from '../../components/sheets/Sheet';
 import { sumBy } from '../../domain/collections';
 import { ShortfallBanner } from './ShortfallBanner';
 
-/** `plan` is the result of `planBuild`. Other props go to the ConfirmSheet. */
-export function FinishBuildSheet({ plan: { picks, shortLines }, untickedCount, ...props }) {
+/** `plan` is the result of `planBuild`. */
+export function FinishBuildSheet({ plan, untickedCount, isLoading, onConfirm, onClose }) {
   const { t } = useTranslation();
+  const { picks, shortLines } = plan;
   const takenQuantity = sumBy(picks, (pick) => pick.quantity);
   const variant = getVariant(takenQuantity, shortLines);
 
+  // Stacked, because the confirming label is too long for half of the width.
+  const footer = (
+    <>
+      <Button
+        label={t(`build.finish.${variant}.confirm`)}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+
   return (
-    <ConfirmSheet
+    <Sheet
       title={t(`build.finish.${variant}.title`)}
       message={t('build.finish.message', { count: takenQuantity })}
-      confirmLabel={t(`build.finish.${variant}.confirm`)}
-      {...props}
+      footer={footer}
+      onClose={onClose}
     >
       {shortLines.length > 0 && <ShortfallBanner shortLines={shortLines} maxLineCount={Infinity} />}
       {untickedCount > 0 && (
         <Banner message={t('build.finish.unticked', { count: untickedCount })} />
       )}
-    </ConfirmSheet>
+    </Sheet>
   );
 }
 

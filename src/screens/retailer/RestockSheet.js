@@ -40,7 +40,7 @@ export function RestockSheet({ purchase, target, isAfterVisit, onClose }) {
       message={isAfterVisit && t('retailer.restock.message')}
       cancelLabel={t(isAfterVisit ? 'retailer.restock.decline' : 'common.cancel')}
       confirmLabel={t('retailer.restock.confirm', { quantity })}
-      isLoading={restock.isPending}
+      isLoading={restock.isPending || restock.isSuccess}
       onConfirm={submit}
       onClose={onClose}
     >
@@ -92,7 +92,13 @@ function PossibleMatchField({ parts, chosenPart, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  part: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  texts: { flex: 1, minWidth: 72, gap: 1 },
+  part: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 12,
+  },
+  texts: { flex: 1, minWidth: 120, gap: 1 },
   options: { gap: 8 },
 });

@@ -49,7 +49,7 @@ export function ShoppingListScreen() {
       <Text role="heading" variant="section">
         {t(`shopping.sections.${getShoppingSection(item)}`)}
       </Text>
-      <AffiliateNotice />
+      {item === query.data[0] && <AffiliateNotice />}
     </View>
   );
 

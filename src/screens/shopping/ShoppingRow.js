@@ -7,6 +7,7 @@ import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/layout/ListRow';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { FindAtRetailerButton } from '../../components/retailer/FindAtRetailerButton';
+import { Text } from '../../components/Text';
 import { getPartTitle } from '../../domain/part';
 import { ROUTES } from '../../navigation/routes';
 import { showRestockSheet } from '../../stores/restockStore';
@@ -15,7 +16,7 @@ import { showRestockSheet } from '../../stores/restockStore';
 export const ShoppingRow = memo(function ShoppingRow({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { part, partId, quantity } = item;
+  const { part, partId, partNumber, description, quantity, projectCount, projectTitle } = item;
   const name = getPartTitle(item);
 
   return (
@@ -23,9 +24,20 @@ export const ShoppingRow = memo(function ShoppingRow({ item }) {
       <ListRow
         leading={<PartThumbnail part={part} size={42} />}
         title={t('shopping.item', { quantity, name })}
-        subtitle={[describeStock(t, item), describeProjects(t, item)].filter(Boolean).join(' · ')}
         onPress={part ? () => navigation.navigate(ROUTES.partDetail, { partId }) : undefined}
-      />
+      >
+        {partNumber !== '' && description !== '' && (
+          <Text variant="secondary" numberOfLines={1}>
+            {description}
+          </Text>
+        )}
+        {part && <Text variant="caption">{describeStock(t, item)}</Text>}
+        {projectCount > 0 && (
+          <Text variant="caption" numberOfLines={1}>
+            {t('shopping.neededBy', { count: projectCount, title: projectTitle })}
+          </Text>
+        )}
+      </ListRow>
       <View style={styles.actions}>
         <FindAtRetailerButton purchase={item} style={styles.action} />
         <Button
@@ -41,14 +53,9 @@ export const ShoppingRow = memo(function ShoppingRow({ item }) {
 });
 
 function describeStock(t, { part, requiredQty }) {
-  if (!part) return null;
   const quantities = { onHand: part.totalQuantity, requiredQty, minimum: part.minimumQuantity };
   if (requiredQty === 0) return t('shopping.reasons.minimum', quantities);
   return t(`shopping.reasons.${part.minimumQuantity ? 'both' : 'projects'}`, quantities);
-}
-
-function describeProjects(t, { projectCount, projectTitle }) {
-  return projectCount > 1 ? t('shopping.projectCount', { count: projectCount }) : projectTitle;
 }
 
 const styles = StyleSheet.create({

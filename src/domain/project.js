@@ -109,15 +109,13 @@ export function createFreeTextLine(description) {
 
 /** A new line for an item of the parts list. */
 export function createPartLine(part) {
-  const { id: partId, brand, partNumber, description, binName, binCount, totalQuantity } = part;
+  const { id: partId, brand, partNumber, description, totalQuantity } = part;
   return {
     ...createFreeTextLine(description),
     partId,
     part,
     brand,
     partNumber,
-    binName,
-    binCount,
     onHandQuantity: totalQuantity,
   };
 }

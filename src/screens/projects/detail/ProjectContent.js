@@ -59,7 +59,12 @@ export function ProjectContent({ project }) {
       <IconButton
         icon="create-outline"
         label={t('common.edit')}
-        onPress={() => navigation.navigate(ROUTES.projectEdit, { projectId: project.id })}
+        onPress={() =>
+          navigation.navigate(ROUTES.projectEdit, {
+            projectId: project.id,
+            segment: isShowingLines ? 'details' : 'steps',
+          })
+        }
       />
       <ProjectMenu project={project} />
     </>

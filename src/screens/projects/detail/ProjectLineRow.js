@@ -7,7 +7,7 @@ import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { Text } from '../../../components/Text';
 import { getMatchedParts } from '../../../domain/matching';
 import { getPartTitle } from '../../../domain/part';
-import { describeLineStock } from '../describeLineStock';
+import { describeLineStock } from './describeLineStock';
 
 const THUMBNAIL_SIZE = 42;
 /** In points at the normal font size. Below it, a button would leave the text no room. */

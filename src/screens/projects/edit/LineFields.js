@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/controls/IconButton';
+import { Badge } from '../../../components/feedback/Badge';
 import { List } from '../../../components/layout/List';
 import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
@@ -12,7 +13,6 @@ import { useServices } from '../../../context/ServicesContext';
 import { getPartTitle } from '../../../domain/part';
 import { createFreeTextLine, createPartLine, mergeProjectLines } from '../../../domain/project';
 import { useShowError } from '../../../hooks/useShowError';
-import { describeLineStock } from '../describeLineStock';
 import { AddItemButton } from './AddItemButton';
 import { LineSheet } from './LineSheet';
 import { LineSources } from './LineSources';
@@ -55,6 +55,9 @@ export function LineFields({ form, isBusy, onImport }) {
       <ListRow
         leading={<PartThumbnail part={line.part} size={42} />}
         title={title}
+        trailing={
+          <Badge icon="pencil" label={t('projects.line.times', { count: line.requiredQty })} />
+        }
         onPress={() => setOpenLine(line)}
         action={
           <IconButton
@@ -70,7 +73,11 @@ export function LineFields({ form, isBusy, onImport }) {
             {line.description}
           </Text>
         )}
-        <Text variant="caption">{describeLineStock(t, line)}</Text>
+        <Text variant="caption">
+          {line.partId
+            ? t('stock.onHand', { count: line.onHandQuantity })
+            : t('projects.line.freeText')}
+        </Text>
       </ListRow>
     );
   }

@@ -18,6 +18,7 @@ export function PhotosField({ form, photoDrafts }) {
   const { t } = useTranslation();
   const {
     items: paths,
+    error,
     updateItems,
     changePosition,
     removeItem,
@@ -47,6 +48,7 @@ export function PhotosField({ form, photoDrafts }) {
     <>
       <Field
         label={t('projects.photos.label')}
+        error={error}
         hint={t(getHintKey(paths.length), { limit: MAX_PROJECT_PHOTO_COUNT })}
       >
         {paths.length > 0 && (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -39,7 +40,10 @@ export function StepCard({
   ];
 
   return (
-    <Card style={[styles.card, isDragging && styles.dragging]}>
+    <Card
+      testID={isDragging ? 'dragged-step' : undefined}
+      style={[styles.card, isDragging && styles.dragging]}
+    >
       <Touchable
         aria-label={t('common.selectLabel', { label: name, value: step.text || t('photos.photo') })}
         onPress={onEdit}
@@ -47,10 +51,10 @@ export function StepCard({
         style={styles.main}
       >
         <StepNumber number={number} />
-        <Text numberOfLines={3} style={styles.text}>
-          {step.text}
-        </Text>
-        {step.photoPath && <Photo isThumbnail path={step.photoPath} style={styles.photo} />}
+        <View style={styles.content}>
+          {step.text !== '' && <Text numberOfLines={3}>{step.text}</Text>}
+          {step.photoPath && <Photo isThumbnail path={step.photoPath} style={styles.photo} />}
+        </View>
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
@@ -86,7 +90,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     paddingLeft: 12,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
-  photo: { width: 42, height: 42, borderRadius: RADII.tile },
+  content: { flex: 1, gap: 6 },
+  photo: { width: 64, height: 48, borderRadius: RADII.tile },
   handle: { width: 44, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -51,7 +51,7 @@ export function StepFields({ form, photoDrafts }) {
 
   function renderStep({ item: step, drag, isActive }) {
     // The list's own index is stale for one render after a reorder.
-    const index = steps.indexOf(step);
+    const index = steps.findIndex(({ id }) => id === step.id);
     return (
       <StepCard
         step={step}

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../context/ServicesContext';
 import { moveItem } from '../../../domain/collections';
+import { getFieldErrorMessage } from '../../../i18n/errorMessage';
 import { hideSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 
 /** The items of the form's array field `name`, and the ways to change them. */
 export function useListField(form, name) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { field } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({ control: form.control, name });
 
   // An offer to undo must not outlive the list that it would change.
   useEffect(() => hideSnackbar, []);
@@ -32,5 +33,6 @@ export function useListField(form, name) {
     showSnackbar(message, { label: t('common.undo'), onPress: restoreItem });
   }
 
-  return { items: field.value, updateItems, changePosition, removeItem };
+  const error = getFieldErrorMessage(t, fieldState.error);
+  return { items: field.value, error, updateItems, changePosition, removeItem };
 }

@@ -14,8 +14,8 @@ import { useListField } from './useListField';
 import { useScrollToAddedItem } from './useScrollToAddedItem';
 
 const NEW_STEP = { id: null, text: '', photoPath: null };
-/** Points that a finger moves before a drag starts, which leaves taps and scrolling to the list. */
-const DRAG_ACTIVATION_DISTANCE = 5;
+/** In points. Above both platforms' scroll thresholds, or the drag gesture would claim a scroll. */
+const DRAG_ACTIVATION_DISTANCE = 16;
 
 export function StepFields({ form, photoDrafts }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { MIGRATIONS } from './migrations';
 const PAGE_CACHE_KIB = 32 * 1024;
 // Eight times the default, so a large commit needs few writes. It applies to a new file only.
 const PAGE_SIZE_BYTES = 32 * 1024;
-const CONNECTION_SETTINGS = `PRAGMA page_size = ${PAGE_SIZE_BYTES};
+export const CONNECTION_SETTINGS = `PRAGMA page_size = ${PAGE_SIZE_BYTES};
   PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`;
 

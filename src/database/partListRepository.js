@@ -1,4 +1,5 @@
 import { parseSearchTerms } from '../domain/partSearch';
+import { createIndexOrder, createScanOrder } from './partOrder';
 import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_ORDER } from './partRepository';
 
 /**
@@ -11,18 +12,8 @@ import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_ORDER } from './partRepo
 
 export const PART_PAGE_SIZE = 50;
 
-/** Parts with a blank sort field come last in both directions, so they are a second segment. */
-const SORTS = {
-  partNumber: { columns: ['title_sort_key'], segments: ['true'] },
-  brand: createTextSort('brand_sort_key'),
-  category: createTextSort('category_sort_key'),
-  description: createTextSort('description_sort_key'),
-  quantity: { columns: ['total_quantity', 'title_sort_key'], segments: ['true'] },
-};
-
-function createTextSort(column) {
-  return { columns: [column, 'title_sort_key'], segments: [`${column} > ''`, `${column} = ''`] };
-}
+/** From this many parts on, a bin's page is found sooner in a sort index than by sorting the bin. */
+const LARGE_BIN_PART_COUNT = 1000;
 
 /**
  * One page of the parts list.
@@ -34,14 +25,14 @@ function createTextSort(column) {
  */
 export async function listParts(database, { filter = {}, sort = {}, cursor = null } = {}) {
   const { field = 'partNumber', isDescending = false } = sort;
-  const { columns, segments } = SORTS[field];
+  const { condition, keys, segments } = await planQuery(database, filter, { field, isDescending });
   const items = [];
 
   for (let index = cursor?.segmentIndex ?? 0; index < segments.length; index += 1) {
     const rows = await selectSegmentRows(database, {
-      filter,
-      segment: segments[index],
-      columns,
+      condition: { ...condition, sql: `${condition.sql} AND ${segments[index]}` },
+      binId: filter.binId ?? null,
+      keys,
       isDescending,
       afterKey: index === cursor?.segmentIndex ? cursor.key : null,
       limit: PART_PAGE_SIZE - items.length,
@@ -54,30 +45,44 @@ export async function listParts(database, { filter = {}, sort = {}, cursor = nul
   return { items, nextCursor: null };
 }
 
-function selectSegmentRows(database, { filter, segment, columns, isDescending, afterKey, limit }) {
-  const condition = createFilterCondition(filter);
-  const keyColumns = [...columns, 'rowid'].map((column) => `part.${column}`);
-  const order = keyColumns.map((column) => `${column} ${isDescending ? 'DESC' : 'ASC'}`);
+/** Walking a sort index reads every part when few match, so such filters sort their matches. */
+async function planQuery(database, filter, sort) {
+  const mayMatchFew = Boolean(filter.searchText?.trim() || filter.isLowStock);
+  const isLargeBin = !mayMatchFew && filter.binId && (await hasManyParts(database, filter.binId));
+  const sortsMatches = mayMatchFew || (filter.binId && !isLargeBin);
+  const field = sort.field === 'category' && filter.categoryId ? 'partNumber' : sort.field;
+  return {
+    condition: createFilterCondition(filter, { isLargeBin }),
+    ...(sortsMatches ? createScanOrder(field, sort.isDescending) : createIndexOrder(field)),
+  };
+}
+
+async function hasManyParts(database, binId) {
+  const entry = await database.getFirst(
+    'SELECT 1 FROM stock_entry WHERE bin_id = ? LIMIT 1 OFFSET ?',
+    [binId, LARGE_BIN_PART_COUNT - 1],
+  );
+  return entry !== null;
+}
+
+function selectSegmentRows(database, { condition, binId, keys, isDescending, afterKey, limit }) {
+  const order = keys.map((key) => `${key} ${isDescending ? 'DESC' : 'ASC'}`);
   const afterCondition = afterKey
-    ? `(${keyColumns}) ${isDescending ? '<' : '>'} (${afterKey.map(() => '?')})`
+    ? `(${keys}) ${isDescending ? '<' : '>'} (${afterKey.map(() => '?')})`
     : 'true';
-  // A search reads the table in order and sorts the matches. Walking a sort index instead would
-  // read the table at random, which is several times slower when few parts match.
-  const indexClause = filter.searchText?.trim() && !filter.binId ? 'NOT INDEXED' : '';
 
   return database.getAll(
-    `SELECT ${PART_SUMMARY_COLUMNS}, json_array(${keyColumns}) AS sortKey,
+    `SELECT ${PART_SUMMARY_COLUMNS}, json_array(${keys}) AS sortKey,
        (SELECT count(*) FROM stock_entry WHERE part_id = part.id) AS binCount,
        (SELECT quantity FROM stock_entry WHERE part_id = part.id AND bin_id = ?) AS binQuantity,
        (SELECT bin.name FROM stock_entry JOIN bin ON bin.id = bin_id WHERE part_id = part.id
         ORDER BY stock_entry.quantity = 0, ${USUAL_BIN_ORDER} LIMIT 1) AS binName
      FROM part ${JOIN_CATEGORY}
      WHERE part.rowid IN (
-       SELECT rowid FROM part ${indexClause}
-       WHERE ${condition.sql} AND ${afterCondition} AND ${segment} ORDER BY ${order} LIMIT ?
+       SELECT rowid FROM part WHERE ${condition.sql} AND ${afterCondition} ORDER BY ${order} LIMIT ?
      )
      ORDER BY ${order}`,
-    [filter.binId ?? null, ...condition.params, ...(afterKey ?? []), limit],
+    [binId, ...condition.params, ...(afterKey ?? []), limit],
   );
 }
 
@@ -123,12 +128,15 @@ export function getInventoryCounts(database) {
   );
 }
 
-function createFilterCondition({ searchText = '', categoryId, binId, isLowStock }) {
+function createFilterCondition(filter, { isLargeBin = false } = {}) {
+  const { searchText = '', categoryId, binId, isLowStock } = filter;
   const conditions = parseSearchTerms(searchText).map(createTermCondition);
   if (categoryId) conditions.push({ sql: 'category_id = ?', params: [categoryId] });
   if (isLowStock) conditions.push({ sql: 'total_quantity < minimum_quantity', params: [] });
   if (binId) {
-    const sql = 'part.id IN (SELECT part_id FROM stock_entry WHERE bin_id = ?)';
+    const sql = isLargeBin
+      ? 'EXISTS (SELECT 1 FROM stock_entry WHERE part_id = part.id AND bin_id = ?)'
+      : 'part.id IN (SELECT part_id FROM stock_entry WHERE bin_id = ?)';
     conditions.push({ sql, params: [binId] });
   }
   return {

@@ -60,6 +60,10 @@ CREATE INDEX part_by_category_name ON part (category_sort_key, title_sort_key);
 CREATE INDEX part_by_description ON part (description_sort_key, title_sort_key);
 CREATE INDEX part_by_quantity ON part (total_quantity, title_sort_key);
 CREATE INDEX part_by_category ON part (category_id, title_sort_key);
+CREATE INDEX part_by_category_brand ON part (category_id, brand_sort_key, title_sort_key);
+CREATE INDEX part_by_category_description
+  ON part (category_id, description_sort_key, title_sort_key);
+CREATE INDEX part_by_category_quantity ON part (category_id, total_quantity, title_sort_key);
 CREATE INDEX part_by_match_key ON part (match_key);
 CREATE INDEX part_low_stock ON part (title_sort_key) WHERE total_quantity < minimum_quantity;
 CREATE INDEX part_by_photo ON part (photo_path) WHERE photo_path IS NOT NULL;

@@ -1,7 +1,12 @@
+import { MAX_PART_TEXT_LENGTH } from '../../constants/limits';
+import { classifyHeader } from './classifyHeader';
+
 // Also ruled lines, and the code fence around a table copied from a chat.
 const PLACEHOLDER = /^(~|[-–—=_]+|-na-|#?n\/a|null|```\w*)$/i;
 // Shops write ="0603" so that Excel keeps the leading zero.
 const TEXT_FORMULA = /^="([^"]*)"$/;
+// KiCad's footprints are "Library:Name", and the library would crowd out the name in a list.
+const LIBRARY_PREFIX = /^[A-Za-z][\w.+-]*:(?=\w)/;
 const INVISIBLE_CHARACTERS = /[\0\x1A\u200B\u200E\u200F\uFEFF]/g;
 
 /** Returns a cell's trimmed text, or '' for a placeholder such as "N/A". */
@@ -41,4 +46,17 @@ export function joinDescriptionCells(cells, maxLength) {
     if (keptValues.length === 0 || candidate.join(' ').length <= maxLength) keptValues = candidate;
   }
   return keptValues.join(' ');
+}
+
+/** Returns a function that builds a row's description from its cells in `columnIndexes`. */
+export function createDescriptionReader(headers, columnIndexes) {
+  const packageIndexes = columnIndexes.filter(
+    (index) => classifyHeader(headers[index])?.kind === 'package',
+  );
+  return function readDescription(cells) {
+    const values = columnIndexes.map((index) =>
+      packageIndexes.includes(index) ? cells[index]?.replace(LIBRARY_PREFIX, '') : cells[index],
+    );
+    return joinDescriptionCells(values, MAX_PART_TEXT_LENGTH);
+  };
 }

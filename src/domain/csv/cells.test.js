@@ -1,4 +1,4 @@
-import { joinDescriptionCells } from './cells';
+import { createDescriptionReader, joinDescriptionCells } from './cells';
 
 test.each([
   ['joins cells with spaces', ['10k', '', '0603'], '10k 0603'],
@@ -8,4 +8,10 @@ test.each([
   ['omits a later cell that does not fit', ['10k', 'x'.repeat(30), '0603'], '10k 0603'],
 ])('a description %s', (_, cells, expectedDescription) => {
   expect(joinDescriptionCells(cells, 20)).toBe(expectedDescription);
+});
+
+test("a description omits the library of a footprint, and no other column's prefix", () => {
+  const readDescription = createDescriptionReader(['Value', 'Footprint'], [0, 1]);
+
+  expect(readDescription(['Ratio:10', 'Package_TO_SOT_SMD:SOT-23'])).toBe('Ratio:10 SOT-23');
 });

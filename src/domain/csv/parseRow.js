@@ -1,8 +1,8 @@
-import { MAX_NAME_LENGTH, MAX_PART_TEXT_LENGTH, MAX_QUANTITY } from '../../constants/limits';
+import { MAX_NAME_LENGTH, MAX_QUANTITY } from '../../constants/limits';
 import { sumBy } from '../collections';
 import { partSchema } from '../part';
 import { parseBinList } from './binList';
-import { joinDescriptionCells } from './cells';
+import { createDescriptionReader } from './cells';
 import { classifyHeader } from './classifyHeader';
 import { parseQuantity } from './parseQuantity';
 
@@ -83,16 +83,16 @@ function readStock({ quantityCell, binCell }, { decimalSeparator, isPartsList })
 export function createRowParser({ headers }, options) {
   const { mapping, isPartsList = false } = options;
   const columnKinds = headers.map((header) => classifyHeader(header)?.kind);
+  const readDescription = createDescriptionReader(headers, mapping.description);
   const stockIndexes = [...(mapping.bin ?? []), ...mapping.quantity];
   const identityIndexes = [...headers.keys()].filter((index) => !stockIndexes.includes(index));
 
   return function parseRow({ rowNumber, cells }) {
     const getCell = (field) => cells[mapping[field]?.[0]] ?? '';
-    const descriptionCells = mapping.description.map((index) => cells[index]);
     const fields = {
       brand: getCell('brand'),
       partNumber: getCell('partNumber'),
-      description: joinDescriptionCells(descriptionCells, MAX_PART_TEXT_LENGTH),
+      description: readDescription(cells),
       datasheetUrl: getCell('datasheet'),
     };
     const label = fields.partNumber || fields.description || cells.filter(Boolean).join(' ');

@@ -54,7 +54,7 @@ export function PlannedRow({ row, defaultBin, isPartsList = false }) {
             {binNames.length > 0 && <Badge icon="file-tray-outline" label={binNames.join(', ')} />}
           </View>
         )}
-      </View>{' '}
+      </View>
       <View style={styles.status}>
         <Text variant="caption" style={styles.rowNumber}>
           {t('import.row', { rowNumber: row.rowNumber })}

@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { MAX_PART_TEXT_LENGTH } from '../../../constants/limits';
-import { joinDescriptionCells } from '../../../domain/csv/cells';
+import { createDescriptionReader } from '../../../domain/csv/cells';
 import { formatSample, getColumnName } from './columnTexts';
 
 /** In points at the normal font size. Narrower, the field's name stands above its columns. */
@@ -20,11 +19,10 @@ export function MappingRow({ field, table, columnIndexes, onPress }) {
   const value = isMapped
     ? columnIndexes.map((index) => getColumnName(t, table, index)).join(' + ')
     : t('import.mapping.unmapped');
-  const getValue = (cells) =>
-    joinDescriptionCells(
-      columnIndexes.map((index) => cells[index]),
-      MAX_PART_TEXT_LENGTH,
-    );
+  const getValue =
+    field === 'description'
+      ? createDescriptionReader(table.headers, columnIndexes)
+      : (cells) => cells[columnIndexes[0]];
 
   return (
     <Touchable

@@ -1,17 +1,7 @@
 // Fails when a bundle in dist/, exported with source maps, holds a module that must not ship.
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { PLATFORMS, readBundleSources } from './readBundleSources';
 
-const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|server|benchmarks)\/|^\/src\/.*\.test\.js$/;
-
-/** Returns the bundle's source paths, such as "/src/device/sqlite.js". */
-function readBundleSources(platform) {
-  const directory = path.join('dist/_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(directory, fileName))).sources);
-}
 
 for (const platform of PLATFORMS) {
   const sources = readBundleSources(platform);

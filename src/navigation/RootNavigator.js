@@ -20,6 +20,7 @@ import { ScanScreen } from '../screens/scan/ScanScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { MySharedScreen } from '../screens/sharing/MySharedScreen';
 import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -40,6 +41,7 @@ export function RootNavigator() {
       <Stack.Screen name={ROUTES.myShared} component={MySharedScreen} />
       <Stack.Screen name={ROUTES.hiddenAuthors} component={HiddenAuthorsScreen} />
       <Stack.Screen name={ROUTES.backup} component={BackupScreen} />
+      <Stack.Screen name={ROUTES.licenses} component={LicensesScreen} />
       <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
       <Stack.Screen name={ROUTES.build} component={BuildScreen} options={FORM_OPTIONS} />

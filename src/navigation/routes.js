@@ -39,4 +39,5 @@ export const ROUTES = {
 
   backup: 'Backup',
   about: 'About',
+  licenses: 'Licenses',
 };

@@ -12,11 +12,12 @@ import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useTask } from '../../hooks/useLocalData';
+import { ROUTES } from '../../navigation/routes';
 
 const APP_ICON = require('../../../assets/icon.png');
 const PRIVACY_TOPICS = ['local', 'shared', 'server'];
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
   const { config } = useServices();
   const openMail = useTask(({ system }) => system.openMail(config.supportContact));
@@ -59,6 +60,12 @@ export function AboutScreen() {
               title={t('settings.about.support')}
               subtitle={config.supportContact}
               onPress={() => openMail.mutate()}
+            />
+            <ListRow
+              hasChevron
+              icon="code-slash-outline"
+              title={t('settings.about.licenses')}
+              onPress={() => navigation.navigate(ROUTES.licenses)}
             />
           </RowCard>
         </Section>

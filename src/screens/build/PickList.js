@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '../../components/controls/CheckMark';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/layout/ListRow';
@@ -46,6 +47,13 @@ export function PickList({ plan, tickedIds, tickedCount, onToggle, header }) {
         <PickRow pick={pick} isTicked={tickedIds.includes(pick.id)} onToggle={onToggle} />
       )}
       ListHeaderComponent={listHeader}
+      ListEmptyComponent={
+        <EmptyState
+          icon="file-tray-outline"
+          title={t('build.picks.empty.title')}
+          message={t('build.picks.empty.message')}
+        />
+      }
     />
   );
 }

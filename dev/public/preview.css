@@ -131,3 +131,8 @@ body,
 .fake-scanner-controls input::placeholder {
   color: #b5b5b5;
 }
+
+/* A browser decides at touch start whether to scroll; a phone lets the drag take over later. */
+[data-testid='step-drag-handle'] {
+  touch-action: none;
+}

@@ -63,7 +63,7 @@ test('a free-text line that matches a part is linked from the banner', async () 
 test('a possible match is confirmed on its line', async () => {
   await openProject({ lines: [{ partNumber: 'NE555P', requiredQty: 2 }] });
 
-  await pressButton(/May be one of your parts/);
+  await pressButton(/Possible match/);
   await pressButton(/Link to NE555P/);
 
   await expectText('Have 8, need 2 · in B2');
@@ -135,4 +135,14 @@ test('deleting the only project returns to the empty list', async () => {
   await pressButton('Delete');
 
   await expectText('No projects yet');
+});
+
+test('a free-text line is counted in without a visit to the retailer', async () => {
+  await openProject({ lines: [{ description: 'Speaker', requiredQty: 2 }] });
+
+  await pressButton(/Have 0, need 2/);
+  await pressButton(/Add to stock/);
+  await pressButton('Add 2');
+
+  await expectText('Have 2, need 2 · in Unsorted');
 });

@@ -8,8 +8,10 @@ import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { getMatchedParts } from '../../../domain/matching';
 import { getPartTitle } from '../../../domain/part';
+import { createLinePurchase } from '../../../domain/shopping';
+import { showRestockSheet } from '../../../stores/restockStore';
 
-/** What a free-text line offers: its matching parts, or any other part of the inventory. */
+/** What a free-text line offers: its matching parts, any other part, or counting it in as new. */
 export function LinkLineSheet({ line, onLink, onClose }) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
@@ -49,6 +51,16 @@ export function LinkLineSheet({ line, onLink, onClose }) {
           icon="link"
           title={t('projects.link.pick')}
           onPress={() => setIsPicking(true)}
+        />
+        <ListRow
+          isDense
+          icon="add"
+          title={t('retailer.restock.action')}
+          subtitle={t('projects.link.restockDescription')}
+          onPress={() => {
+            onClose();
+            showRestockSheet(createLinePurchase(line));
+          }}
         />
       </View>
     </Sheet>

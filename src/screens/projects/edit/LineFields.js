@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/controls/IconButton';
-import { Badge } from '../../../components/feedback/Badge';
 import { List } from '../../../components/layout/List';
 import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
@@ -56,7 +55,7 @@ export function LineFields({ form, isBusy, onImport }) {
         leading={<PartThumbnail part={line.part} size={42} />}
         title={title}
         trailing={
-          <Badge icon="pencil" label={t('projects.line.times', { count: line.requiredQty })} />
+          <Text variant="rowTitle">{t('projects.line.times', { count: line.requiredQty })}</Text>
         }
         onPress={() => setOpenLine(line)}
         action={

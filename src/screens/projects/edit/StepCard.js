@@ -13,8 +13,10 @@ import { Text } from '../../../components/Text';
 import { RADII } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/useTheme';
 
+export const DRAG_HANDLE_WIDTH = 44;
+
 /**
- * Holding the card or touching its handle starts a drag. The menu moves the step without one, which is how
+ * Touching the handle starts a drag. The menu moves the step without one, which is how
  * a screen reader reorders. `onMoveUp` and `onMoveDown` are null at the ends of the list.
  */
 export function StepCard({
@@ -47,7 +49,6 @@ export function StepCard({
       <Touchable
         aria-label={t('common.selectLabel', { label: name, value: step.text || t('photos.photo') })}
         onPress={onEdit}
-        onLongPress={onDrag}
         style={styles.main}
       >
         <StepNumber number={number} />
@@ -92,5 +93,10 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   content: { flex: 1, gap: 6 },
   photo: { width: 64, height: 48, borderRadius: RADII.tile },
-  handle: { width: 44, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: DRAG_HANDLE_WIDTH,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -8,14 +8,17 @@ import { MAX_STEP_COUNT } from '../../../constants/limits';
 import { GUTTER } from '../../../constants/theme';
 import { useServices } from '../../../context/ServicesContext';
 import { AddItemButton } from './AddItemButton';
-import { StepCard } from './StepCard';
+import { DRAG_HANDLE_WIDTH, StepCard } from './StepCard';
 import { StepSheet } from './StepSheet';
 import { useListField } from './useListField';
 import { useScrollToAddedItem } from './useScrollToAddedItem';
 
 const NEW_STEP = { id: null, text: '', photoPath: null };
-/** In points. Above both platforms' scroll thresholds, or the drag gesture would claim a scroll. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+const CARD_BORDER_WIDTH = 1;
+
+// The drag gesture starts sooner than a scroll would, so it is confined to the column of handles.
+const DRAG_ACTIVATION_DISTANCE = 5;
+const DRAG_AREA = { right: 0, width: GUTTER + CARD_BORDER_WIDTH + DRAG_HANDLE_WIDTH };
 
 export function StepFields({ form, photoDrafts }) {
   const { t } = useTranslation();
@@ -89,6 +92,7 @@ export function StepFields({ form, photoDrafts }) {
         renderItem={renderStep}
         ListEmptyComponent={emptyState}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
+        dragHitSlop={DRAG_AREA}
         onDragBegin={() => haptics.playImpact()}
         onPlaceholderIndexChange={() => haptics.playSelection()}
         onDragEnd={({ from, to }) => from !== to && moveStep(from, to)}

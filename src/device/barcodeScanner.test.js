@@ -4,7 +4,7 @@ import { Camera } from 'expo-camera';
 import { barcodeScanner } from './barcodeScanner';
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
 }));
 
@@ -27,4 +27,10 @@ test('requestPermission resolves to false when the camera is denied', async () =
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await barcodeScanner.requestPermission()).toBe(false);
+});
+
+test('hasPermission reads the current permission', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await barcodeScanner.hasPermission()).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking } from 'react-native';
 
 import { system } from './system';
 
@@ -18,4 +19,14 @@ test('releasing one wake lock leaves another held', async () => {
   releaseFirstLock();
 
   await waitFor(() => expect(deactivateKeepAwake.mock.calls).toEqual([['first']]));
+});
+
+test('the link that launched the app reaches only the first subscriber', async () => {
+  Linking.getInitialURL.mockResolvedValue('tinkertray://bin/1');
+  const listener = jest.fn();
+
+  system.subscribeToLinks(listener);
+  system.subscribeToLinks(listener);
+
+  await waitFor(() => expect(listener.mock.calls).toEqual([['tinkertray://bin/1']]));
 });

@@ -1,5 +1,5 @@
 /** A code that the camera has not reported for this long has left the view. */
-export const VIEW_TIMEOUT_MS = 2_000;
+const VIEW_TIMEOUT_MS = 2_000;
 
 /** Tells a code that enters the view from one that the camera reports again with each frame. */
 export function createCodeTracker() {

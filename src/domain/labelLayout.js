@@ -35,6 +35,8 @@ const LETTER_REGIONS = 'US CA MX PR PH CL CO CR VE GT PA SV NI BZ DO'.split(' ')
 
 /** Millimetres, largest first. The last holds the longest name in the widest characters. */
 const FONT_SIZES = [16, 14, 12, 10.5, 9, 8, 7, 6.2, 5.5, 4.9, 4.4, 4, 3.6, 3.2, 2.9, 2.6, 2.3];
+/** Above this size a name keeps to one line, so that "Shelf 2" is not torn apart. */
+const MAX_WRAPPED_FONT_SIZE = 8;
 /** Splitting a word is better than going below this size. */
 const MIN_UNSPLIT_FONT_SIZE = 3.6;
 
@@ -66,6 +68,7 @@ export function calculateNameFontSize(name, paper) {
 
   function isFitting(fontSize) {
     const lineWidth = width / fontSize;
+    if (measureText(name) > lineWidth && fontSize > MAX_WRAPPED_FONT_SIZE) return false;
     if (longestWordWidth > lineWidth && fontSize > MIN_UNSPLIT_FONT_SIZE) return false;
     return countLines(words, lineWidth) * fontSize * NAME_LINE_HEIGHT <= height;
   }

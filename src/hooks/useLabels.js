@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { guessPaperName } from '../domain/labelLayout';
@@ -13,10 +13,16 @@ export function usePaperName() {
   return chosenName ?? guessPaperName(locale.getLocales()[0].regionCode);
 }
 
-/** The task, with its `progress` as 0..1 in steps of one percent. */
+/** The task, with its `progress` as 0..1 in steps of one percent. Unmounting cancels it. */
 export function usePrintLabels() {
   const [progress, setProgress] = useState(0);
   const onProgress = (fraction) => setProgress(Math.floor(fraction * 100) / 100);
-  const task = useTask((services, job) => printLabels(services, { ...job, onProgress }));
+  const controllerRef = useRef(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const task = useTask((services, job) => {
+    controllerRef.current = new AbortController();
+    return printLabels(services, { ...job, onProgress, signal: controllerRef.current.signal });
+  });
   return { ...task, progress };
 }

@@ -16,20 +16,23 @@ export function BagNotices({ session, label, lookup, plan }) {
   const quantityProblem = findQuantityProblem(label.quantity);
   const repeatCount = addedBags.filter((bag) => bag.payload === scan.payload).length;
   const isOnlyExactMatch = lookup.isExact && lookup.parts.length === 1;
+  const choosePart = () => editScan({ isChoosingPart: true });
 
   return (
     <>
-      {lookup.parts.length > 0 && !isOnlyExactMatch && (
+      {part && !isOnlyExactMatch && (
         <View style={styles.match}>
-          <Text variant="secondary" numberOfLines={2} style={styles.matchText}>
-            {describeMatch(t, part, lookup.parts)}
+          <Text variant="secondary" numberOfLines={1} style={styles.matchText}>
+            {[part.brand || t('scan.choice.noBrand'), part.description].filter(Boolean).join(' · ')}
           </Text>
-          <Button
-            variant="text"
-            label={t('scan.match.change')}
-            onPress={() => editScan({ isChoosingPart: true })}
-          />
+          <Button variant="text" label={t('scan.match.change')} onPress={choosePart} />
         </View>
+      )}
+      {!part && lookup.parts.length > 0 && (
+        <Banner
+          message={describeSameNumber(t, lookup.parts)}
+          action={{ label: t('scan.match.useExisting'), onPress: choosePart }}
+        />
       )}
       {repeatCount > 0 && (
         <Banner icon="copy-outline" message={t('scan.repeated', { count: repeatCount })} />
@@ -62,15 +65,13 @@ export function BagNotices({ session, label, lookup, plan }) {
   );
 }
 
-function describeMatch(t, part, parts) {
-  if (part)
-    return [part.brand || t('scan.choice.noBrand'), part.description].filter(Boolean).join(' · ');
-  if (parts.length > 1 || !parts[0].brand)
-    return t('scan.choice.subtitle', { count: parts.length });
-  return t('scan.match.otherBrand', { brand: parts[0].brand });
+function describeSameNumber(t, parts) {
+  const [{ brand }] = parts;
+  if (parts.length === 1 && brand) return t('scan.match.otherBrand', { brand });
+  return t('scan.choice.subtitle', { count: parts.length });
 }
 
 const styles = StyleSheet.create({
-  match: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: -6 },
+  match: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: -8 },
   matchText: { flex: 1 },
 });

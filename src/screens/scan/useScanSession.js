@@ -86,6 +86,7 @@ export function useScanSession() {
     }
 
     const code = parseBarcode(payload);
+    if (code.text === '') return;
     const isEdited = scan !== null && Object.keys(scan.edits).length > 0;
     const isSheetOpen = useOverlayStore.getState().overlayIds.length > 0;
     // Not marked as seen, so that the code is read as soon as the user has finished.

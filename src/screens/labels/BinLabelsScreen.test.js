@@ -1,0 +1,100 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { createFakeLocale } from '../../../dev/testing/fakeLocale';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { ensureBins } from '../../database/binRepository';
+import { openDatabase } from '../../database/openDatabase';
+
+let services;
+let user;
+
+const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+
+async function openBins({ names = ['A1', 'A2', 'B1'], languageTag = 'en-GB' } = {}) {
+  services = createTestServices({ locale: createFakeLocale(languageTag) });
+  await ensureBins(await openDatabase(services), names);
+  ({ user } = await renderApp({ services }));
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/^Bins/);
+}
+
+async function openLabels(options) {
+  await openBins(options);
+  await pressButton('Print labels');
+}
+
+async function printSheet() {
+  await pressButton(/^Print \d+ label/);
+  await waitFor(() => expect(services.printer.printJobs).toHaveLength(1));
+  const [{ html, width }] = services.printer.printJobs;
+  return { width, names: [...html.matchAll(/>([^<]+)<\/p>/g)].map((match) => match[1]) };
+}
+
+test('the chosen bins are printed in the order of their names', async () => {
+  await openLabels();
+
+  await user.press(await screen.findByRole('checkbox', { name: /^B1/ }));
+  await user.press(screen.getByRole('checkbox', { name: /^A1/ }));
+
+  expect((await printSheet()).names).toEqual(['A1', 'B1']);
+});
+
+test('Select all takes only the bins that a search found', async () => {
+  await openLabels();
+  await user.type(await screen.findByLabelText('Search bins'), 'a');
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
+
+  await pressButton('Select all');
+
+  expect((await printSheet()).names).toEqual(['A1', 'A2']);
+});
+
+test("a bin's menu starts with that bin's label", async () => {
+  await openBins();
+
+  await pressButton('More for A2');
+  await pressButton('Print label');
+
+  expect((await printSheet()).names).toEqual(['A2']);
+});
+
+test('nothing can be printed until a bin is chosen', async () => {
+  await openLabels();
+
+  expect(await screen.findByRole('button', { name: 'Choose bins to print' })).toBeDisabled();
+});
+
+test.each([
+  ['en-US', 'Letter'],
+  ['en-GB', 'A4'],
+])('a phone set to %s starts with %s', async (languageTag, name) => {
+  await openLabels({ languageTag });
+
+  expect(await screen.findByRole('radio', { name })).toBeChecked();
+});
+
+test('the chosen paper is the one printed on', async () => {
+  await openLabels();
+
+  await user.press(await screen.findByRole('radio', { name: 'Letter' }));
+  await pressButton('Select all');
+
+  expect((await printSheet()).width).toBe(612);
+});
+
+test('a failed print is reported', async () => {
+  await openLabels();
+  services.printer.printHtml = () => Promise.reject(new Error('printing failed'));
+
+  await pressButton('Select all');
+  await pressButton('Print 3 labels');
+
+  expect(await screen.findByText(/That didn't work/)).toBeOnTheScreen();
+});
+
+test('without bins the screen says to add one', async () => {
+  await openLabels({ names: [] });
+
+  expect(await screen.findByText('No bins to label yet')).toBeOnTheScreen();
+});

@@ -19,7 +19,7 @@ export const ROUTES = {
   scan: 'Scan',
 
   bins: 'Bins',
-  /** `{ binId }` to start with that bin selected */
+  /** `{ binId }` to start with one bin selected; nothing for all */
   binLabels: 'BinLabels',
   categories: 'Categories',
 

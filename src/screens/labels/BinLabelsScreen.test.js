@@ -31,8 +31,15 @@ async function printSheet() {
   return { width, names: [...html.matchAll(/>([^<]+)<\/p>/g)].map((match) => match[1]) };
 }
 
+test('every bin is chosen at first', async () => {
+  await openLabels();
+
+  expect((await printSheet()).names).toEqual(['A1', 'A2', 'B1']);
+});
+
 test('the chosen bins are printed in the order of their names', async () => {
   await openLabels();
+  await pressButton('Select none');
 
   await user.press(await screen.findByRole('checkbox', { name: /^B1/ }));
   await user.press(screen.getByRole('checkbox', { name: /^A1/ }));
@@ -42,6 +49,7 @@ test('the chosen bins are printed in the order of their names', async () => {
 
 test('Select all takes only the bins that a search found', async () => {
   await openLabels();
+  await pressButton('Select none');
   await user.type(await screen.findByLabelText('Search bins'), 'a');
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
 
@@ -59,8 +67,10 @@ test("a bin's menu starts with that bin's label", async () => {
   expect((await printSheet()).names).toEqual(['A2']);
 });
 
-test('nothing can be printed until a bin is chosen', async () => {
+test('nothing can be printed while no bin is chosen', async () => {
   await openLabels();
+
+  await pressButton('Select none');
 
   expect(await screen.findByRole('button', { name: 'Choose bins to print' })).toBeDisabled();
 });
@@ -78,7 +88,6 @@ test('the chosen paper is the one printed on', async () => {
   await openLabels();
 
   await user.press(await screen.findByRole('radio', { name: 'Letter' }));
-  await pressButton('Select all');
 
   expect((await printSheet()).width).toBe(612);
 });
@@ -87,7 +96,6 @@ test('a failed print is reported', async () => {
   await openLabels();
   services.printer.printHtml = () => Promise.reject(new Error('printing failed'));
 
-  await pressButton('Select all');
   await pressButton('Print 3 labels');
 
   expect(await screen.findByText(/That didn't work/)).toBeOnTheScreen();

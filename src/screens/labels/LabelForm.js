@@ -21,7 +21,9 @@ export function LabelForm({ bins, initialBinId }) {
   const { t } = useTranslation();
   const paperName = usePaperName();
   const [searchText, setSearchText] = useState('');
-  const [selectedIds, setSelectedIds] = useState(() => new Set([initialBinId]));
+  const [selectedIds, setSelectedIds] = useState(
+    () => new Set(initialBinId ? [initialBinId] : bins.map((bin) => bin.id)),
+  );
   const [skippedCount, setSkippedCount] = useState(0);
   const searchQuery = useBinList(searchText);
   const isSelected = (bin) => selectedIds.has(bin.id);

@@ -11,13 +11,16 @@ const MAX_FRAME_SIZE = 232;
 const MIN_FRAME_SIZE = 96;
 const FRAME_MARGIN = 44;
 const CAPTION_HEIGHT = 64;
+/** Room for the repeat button and the snackbar below it. */
+const IDLE_FOOTER_HEIGHT = 210;
 
 /** The frame to aim with, and the session's progress. The frame yields to a panel or keyboard. */
 export function Viewfinder({ session: { scan, addedBags, repeatLastBag } }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [height, setHeight] = useState(Infinity);
-  const frameSize = Math.min(MAX_FRAME_SIZE, height - FRAME_MARGIN - CAPTION_HEIGHT);
+  const reservedHeight = FRAME_MARGIN + CAPTION_HEIGHT + (scan ? 0 : IDLE_FOOTER_HEIGHT);
+  const frameSize = Math.min(MAX_FRAME_SIZE, height - reservedHeight);
   const hasFrame = frameSize >= MIN_FRAME_SIZE;
   const lastBag = addedBags.at(-1);
 

@@ -9,7 +9,8 @@ import { createStylesHook } from '../../hooks/useTheme';
 
 const MAX_FRAME_SIZE = 232;
 const MIN_FRAME_SIZE = 96;
-const FRAME_MARGIN = 44;
+const MAX_FRAME_MARGIN = 84;
+const MIN_FRAME_MARGIN = 44;
 const CAPTION_HEIGHT = 64;
 /** Room for the repeat button and the snackbar below it. */
 const IDLE_FOOTER_HEIGHT = 210;
@@ -19,8 +20,9 @@ export function Viewfinder({ session: { scan, addedBags, repeatLastBag } }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [height, setHeight] = useState(Infinity);
-  const reservedHeight = FRAME_MARGIN + CAPTION_HEIGHT + (scan ? 0 : IDLE_FOOTER_HEIGHT);
-  const frameSize = Math.min(MAX_FRAME_SIZE, height - reservedHeight);
+  const availableHeight = height - CAPTION_HEIGHT - (scan ? 0 : IDLE_FOOTER_HEIGHT);
+  const frameSize = Math.min(MAX_FRAME_SIZE, availableHeight - MIN_FRAME_MARGIN);
+  const marginTop = Math.min(MAX_FRAME_MARGIN, availableHeight - frameSize);
   const hasFrame = frameSize >= MIN_FRAME_SIZE;
   const lastBag = addedBags.at(-1);
 
@@ -31,7 +33,7 @@ export function Viewfinder({ session: { scan, addedBags, repeatLastBag } }) {
     <View style={styles.container} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       {hasFrame && (
         <>
-          <View style={[styles.frame, { width: frameSize, height: frameSize }]} />
+          <View style={[styles.frame, { width: frameSize, height: frameSize, marginTop }]} />
           <View style={styles.caption}>
             <Text variant="secondary" color="onSurface" style={styles.captionText}>
               {caption}
@@ -61,7 +63,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
   },
   frame: {
-    marginTop: FRAME_MARGIN,
     borderWidth: 3,
     borderRadius: 28,
     borderColor: colors.primary,

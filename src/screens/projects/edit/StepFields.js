@@ -26,6 +26,7 @@ export function StepFields({ form, photoDrafts }) {
   const { items: steps, updateItems, changePosition, removeItem } = useListField(form, 'steps');
   const { scrollProps, scrollToAddedItem } = useScrollToAddedItem();
   const [openIndex, setOpenIndex] = useState(null);
+  const [isStepHeld, setIsStepHeld] = useState(false);
   const addStep = () => setOpenIndex(steps.length);
 
   function moveStep(fromIndex, toIndex) {
@@ -33,6 +34,16 @@ export function StepFields({ form, photoDrafts }) {
     AccessibilityInfo.announceForAccessibility(
       t('projects.steps.moved', { number: toIndex + 1, total: steps.length }),
     );
+  }
+
+  function beginDrag() {
+    haptics.playImpact();
+    setIsStepHeld(true);
+  }
+
+  function endDrag({ from, to }) {
+    setIsStepHeld(false);
+    if (from !== to) moveStep(from, to);
   }
 
   function removeStep(index) {
@@ -93,9 +104,11 @@ export function StepFields({ form, photoDrafts }) {
         ListEmptyComponent={emptyState}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         dragHitSlop={DRAG_AREA}
-        onDragBegin={() => haptics.playImpact()}
+        // The list's own scroll gesture would otherwise cancel a drag that starts fast.
+        enabled={!isStepHeld}
+        onDragBegin={beginDrag}
         onPlaceholderIndexChange={() => haptics.playSelection()}
-        onDragEnd={({ from, to }) => from !== to && moveStep(from, to)}
+        onDragEnd={endDrag}
         containerStyle={styles.list}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -10,7 +10,7 @@ async function openBackupScreen(page) {
 
 function pickBackup(page, { name, buffer }) {
   const file = { name, mimeType: 'application/zip', buffer };
-  return chooseFile(page, getButton(page, /^Restore from a backup/), file);
+  return chooseFile(page, getButton(page, 'Restore'), file);
 }
 
 async function addPhoto(page, partNumber) {
@@ -35,7 +35,7 @@ test('a backup with a photo replaces the inventory of a second phone', async ({
   await addPart(page, { partNumber: 'R-100', stock: { A1: 5, B2: 3 } });
   await addPhoto(page, 'R-100');
   await openBackupScreen(page);
-  const backup = await receiveSharedFile(page, getButton(page, 'Back up now'));
+  const backup = await receiveSharedFile(page, getButton(page, 'Back up'));
   await expect(page.getByText('Backup made')).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await openApp(secondPage);
@@ -58,7 +58,7 @@ test('a backup with a photo replaces the inventory of a second phone', async ({
 test("Settings still shows the last backup's date after a restart", async ({ page }) => {
   await openApp(page);
   await openBackupScreen(page);
-  await receiveSharedFile(page, getButton(page, 'Back up now'));
+  await receiveSharedFile(page, getButton(page, 'Back up'));
   await page.getByText('Backup made').waitFor();
 
   await openApp(page);
@@ -71,7 +71,7 @@ test('a truncated backup is refused and the inventory stays', async ({ page }) =
   await openApp(page);
   await addPart(page, { partNumber: 'R-100' });
   await openBackupScreen(page);
-  const backup = await receiveSharedFile(page, getButton(page, 'Back up now'));
+  const backup = await receiveSharedFile(page, getButton(page, 'Back up'));
 
   await pickBackup(page, { ...backup, buffer: backup.buffer.subarray(0, -100) });
 

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 
 import { DomainError } from '../DomainError';
 import {
@@ -58,7 +58,7 @@ export async function openBackup(reader, yieldControl) {
   async function readJsonFile(path) {
     const bytes = await readFile(path);
     try {
-      return JSON.parse(strFromU8(bytes));
+      return JSON.parse(utf8toString(bytes));
     } catch (error) {
       throw createDamagedError(`${path} is not JSON: ${error.message}`);
     }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { RowCard } from '../../components/layout/Card';
 import { Footer } from '../../components/layout/Footer';
 import { Header } from '../../components/layout/Header';
-import { ListRow } from '../../components/layout/ListRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { useContentCounts } from '../../hooks/useBackup';
 import { BackupSummary } from './BackupSummary';
+import { hasContent } from './contentKinds';
 import { ContentTable } from './ContentTable';
 import { useLastBackupText } from './useLastBackupText';
 
@@ -18,6 +18,7 @@ export function BackupOverview({ notices, isPicking, onBackUp, onPickFile }) {
   const { t } = useTranslation();
   const countsQuery = useContentCounts();
   const lastBackupText = useLastBackupText();
+  const isEmpty = countsQuery.isSuccess && !hasContent(countsQuery.data);
 
   return (
     <>
@@ -35,21 +36,26 @@ export function BackupOverview({ notices, isPicking, onBackUp, onPickFile }) {
           </QueryContent>
           <Text variant="caption">{t('backup.overview.alsoIncluded')}</Text>
         </Section>
-        <Section title={t('backup.overview.restore')}>
-          <RowCard>
-            <ListRow
-              hasChevron
-              icon="folder-open-outline"
-              title={t('backup.overview.pickFile')}
-              subtitle={t('backup.overview.pickFileHint')}
-              disabled={isPicking}
-              onPress={onPickFile}
-            />
-          </RowCard>
+        <Section title={t('backup.overview.restoring')}>
+          <Text color="onSurfaceVariant">{t('backup.overview.restoringHint')}</Text>
         </Section>
       </ScrollContent>
       <Footer>
-        <Button icon="share-outline" label={t('backup.overview.backUp')} onPress={onBackUp} />
+        <ButtonRow>
+          <Button
+            variant={isEmpty ? 'primary' : 'secondary'}
+            icon="folder-open-outline"
+            label={t('backup.overview.restore')}
+            isLoading={isPicking}
+            onPress={onPickFile}
+          />
+          <Button
+            variant={isEmpty ? 'secondary' : 'primary'}
+            icon="share-outline"
+            label={t('backup.overview.backUp')}
+            onPress={onBackUp}
+          />
+        </ButtonRow>
       </Footer>
     </>
   );

@@ -29,7 +29,7 @@ async function renderWorkshop(services) {
     },
     async pickFile(content) {
       app.services.documentPicker.setNextFile('backup.zip', content);
-      await pressButton(/Restore from a backup/);
+      await pressButton('Restore');
     },
   };
 }
@@ -62,7 +62,7 @@ test('Settings says when there is no backup', async () => {
 test('a backup is shared, and Settings shows its date', async () => {
   const { services, pressButton } = await renderBackupScreen();
 
-  await pressButton('Back up now');
+  await pressButton('Back up');
   await screen.findByText('Backup made');
   await pressButton('Back');
 
@@ -74,7 +74,7 @@ test('a running backup shows progress and keeps the screen awake', async () => {
   const { services, pressButton } = await renderBackupScreen();
   const resume = pausePhotoReads(services);
 
-  await pressButton('Back up now');
+  await pressButton('Back up');
 
   expect(await screen.findByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
   expect(services.system.wakeLockCount).toBe(1);
@@ -86,7 +86,7 @@ test('a running backup shows progress and keeps the screen awake', async () => {
 test('a canceled backup shares nothing and records no date', async () => {
   const { services, pressButton } = await renderBackupScreen();
   const resume = pausePhotoReads(services);
-  await pressButton('Back up now');
+  await pressButton('Back up');
 
   await pressButton('Cancel');
   await resume();
@@ -99,7 +99,7 @@ test('a canceled backup shares nothing and records no date', async () => {
 test('leaving during a backup asks first', async () => {
   const { services, pressButton } = await renderBackupScreen();
   pausePhotoReads(services);
-  await pressButton('Back up now');
+  await pressButton('Back up');
   await screen.findByRole('progressbar');
 
   await pressButton('Back');
@@ -111,7 +111,7 @@ test('a backup on a full disk names the cause', async () => {
   const { services, pressButton } = await renderBackupScreen();
   services.fileStore.setDiskFull(true);
 
-  await pressButton('Back up now');
+  await pressButton('Back up');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'No backup yet' })).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('a backup says how many photos were missing', async () => {
   await services.fileStore.deleteFile(photoPath);
   const { pressButton } = await renderBackupScreen(services);
 
-  await pressButton('Back up now');
+  await pressButton('Back up');
 
   expect(await screen.findByText(/^1 photo is no longer on this phone/)).toBeOnTheScreen();
 });
@@ -152,7 +152,7 @@ test('canceling the review changes nothing', async () => {
 
   await pressButton('Cancel');
 
-  expect(await findButton('Back up now')).toBeOnTheScreen();
+  expect(await findButton('Back up')).toBeOnTheScreen();
   expect(await dumpInstall(services)).toEqual(expectedDump);
 });
 

@@ -15,6 +15,12 @@ import { createProgressTracker } from './progress';
 
 const ZIP_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };
 
+/** The time keeps a backup made just before a restore from overwriting that day's earlier one. */
+function createFileName(date) {
+  const time = String(date.getHours() * 100 + date.getMinutes()).padStart(4, '0');
+  return `tinkertray-backup-${formatLocalIsoDate(date)}-${time}.zip`;
+}
+
 function addTextEntry(zip, path, text) {
   return zip.addEntry(path, strToU8(text), { isCompressed: true });
 }
@@ -72,9 +78,7 @@ export async function createBackup(services, { preferences, ...options }) {
   const ownerId = await getOwnerId(services).catch(() => null);
   const createdAt = Date.now();
   const progress = createProgressTracker(options);
-  const file = await fileStore.createCacheFile(
-    `tinkertray-backup-${formatLocalIsoDate(new Date(createdAt))}.zip`,
-  );
+  const file = await fileStore.createCacheFile(createFileName(new Date(createdAt)));
   try {
     const write = (bytes) => file.write(bytes);
     const zip = createZipWriter({ write, yieldControl: progress.yieldControl });

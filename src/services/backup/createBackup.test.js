@@ -20,7 +20,7 @@ test('the share sheet receives one dated zip file', async () => {
 
   expect(services.shareSheet.sharedFiles).toMatchObject([
     {
-      name: expect.stringMatching(/^tinkertray-backup-\d{4}-\d\d-\d\d\.zip$/),
+      name: expect.stringMatching(/^tinkertray-backup-\d{4}-\d\d-\d\d-\d{4}\.zip$/),
       mimeType: 'application/zip',
     },
   ]);

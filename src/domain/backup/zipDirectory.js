@@ -1,15 +1,17 @@
 import { strFromU8 } from 'fflate';
 
 import { DomainError } from '../DomainError';
-import { createDamagedError, MAX_ENTRY_SIZE } from './zipFormat';
+import {
+  createDamagedError,
+  DIRECTORY_HEADER,
+  END_RECORD,
+  LOCAL_HEADER,
+  MAX_ENTRY_SIZE,
+} from './zipFormat';
 
-// Offsets and signatures are those of PKWARE's zip specification (APPNOTE), section 4.3.
 // fflate's streaming reader ignores the central directory and finds the end of a stored entry by
 // scanning for a signature, which a photo's bytes can contain.
 
-const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
-const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
-const END_RECORD = { signature: 0x06054b50, size: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
 const ZIP64_FIELD_ID = 1;

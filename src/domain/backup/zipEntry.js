@@ -1,18 +1,14 @@
-import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { DomainError } from '../DomainError';
 import { readDataOffset, readRange } from './zipDirectory';
-import { COMPRESSION, createDamagedError, forEachSlice, MAX_ENTRY_SIZE } from './zipFormat';
-
-/** @returns {Promise<number>} Unsigned, as a zip file stores it. */
-export async function calculateCrc(bytes, yieldControl) {
-  let crc = 0;
-  await forEachSlice(bytes, yieldControl, (slice) => {
-    crc = CRC32.buf(slice, crc);
-  });
-  return crc >>> 0;
-}
+import {
+  calculateCrc,
+  COMPRESSION,
+  createDamagedError,
+  forEachSlice,
+  MAX_ENTRY_SIZE,
+} from './zipFormat';
 
 /** Stops as soon as the output exceeds the declared size, so a small file cannot fill the memory. */
 async function inflateEntry(compressedBytes, { path, size }, yieldControl) {

@@ -4,7 +4,7 @@ import {
   insertPendingPreferences,
   listPhotoPaths,
 } from '../../database/backupRepository';
-import { calculateCrc } from '../../domain/backup/zipEntry';
+import { calculateCrc } from '../../domain/backup/zipFormat';
 import { groupBy } from '../../domain/collections';
 import { createPhotoPath, getPhotoPathOfFile, getThumbnailPath } from '../../domain/photoPath';
 import { deleteUnusedPhotos } from '../photos';

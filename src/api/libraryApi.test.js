@@ -82,7 +82,11 @@ test('a 404 that is not from the library server is a malformed response', async 
     const response = { status: 404, headers: {}, data: '<html>Not found</html>' };
     throw Object.assign(new Error('status 404'), { isAxiosError: true, config, response });
   };
-  const proxiedApi = createLibraryApi({ baseUrl: '', adapter, getInstallId: async () => INSTALL_ID });
+  const proxiedApi = createLibraryApi({
+    baseUrl: '',
+    adapter,
+    getInstallId: async () => INSTALL_ID,
+  });
 
   await expect(proxiedApi.deleteProject('id')).rejects.toMatchObject({
     code: 'library.malformedResponse',

@@ -128,13 +128,16 @@ export function useCloudMutation(write, options) {
 /** Takes a deleted record out of every loaded list, without waiting for the server. */
 export function useRemoveFromCloudLists() {
   const queryClient = useQueryClient();
-  return (cloudId) =>
-    queryClient.setQueriesData({ queryKey: [CLOUD_KEY] }, (data) => {
-      if (!data?.pages) return undefined;
-      const pages = data.pages.map((page) => ({
+  return (cloudId) => {
+    const lists = { queryKey: [CLOUD_KEY], predicate: ({ state }) => Boolean(state.data?.pages) };
+    queryClient.setQueriesData(lists, (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({
         ...page,
         items: page.items.filter((item) => item.cloudId !== cloudId),
-      }));
-      return { ...data, pages };
-    });
+      })),
+    }));
+    // Later pages have moved up by one.
+    queryClient.invalidateQueries(lists);
+  };
 }

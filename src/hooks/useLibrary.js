@@ -11,7 +11,12 @@ import { copyCloudPart } from '../services/cloudParts';
 import { downloadProject } from '../services/downloadProject';
 import { loadCachedPage, saveCachedPage } from '../services/libraryCache';
 import { matchCloudParts, matchCloudProjects } from '../services/libraryStock';
-import { useCloudList, useCloudQuery, useVisibleItems } from './useCloudData';
+import {
+  useCloudList,
+  useCloudQuery,
+  useRemoveFromCloudLists,
+  useVisibleItems,
+} from './useCloudData';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useLocalMutation, useLocalQueries, useLocalQuery, useTask } from './useLocalData';
 
@@ -61,11 +66,14 @@ export function useLibraryProjects(typedText) {
     : list;
 }
 
-/** `data` is null when the project is no longer shared. */
+/** `data` is null when the project is no longer shared, and it then leaves the loaded lists. */
 export function useLibraryProject(cloudId) {
-  return useCloudQuery(['project', cloudId], ({ api }, options) =>
-    api.getProject(cloudId, options).catch(ignoreNotFound),
-  );
+  const removeFromCloudLists = useRemoveFromCloudLists();
+  return useCloudQuery(['project', cloudId], async ({ api }, options) => {
+    const project = await api.getProject(cloudId, options).catch(ignoreNotFound);
+    if (!project) removeFromCloudLists(cloudId);
+    return project;
+  });
 }
 
 export function useCloudPartList(typedText) {

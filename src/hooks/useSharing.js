@@ -14,7 +14,6 @@ import { setShareAttempt } from '../stores/shareAttemptStore';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useCloudList, useCloudMutation, useRemoveFromCloudLists } from './useCloudData';
 import { useLocalMutation, useLocalQuery, useRefreshLocalData } from './useLocalData';
-import { useShowError } from './useShowError';
 
 const DEFAULT_SHARE_STATUS = { isOutdated: false, hasOtherOwner: false };
 
@@ -32,11 +31,10 @@ export function useShareStatus(project) {
 }
 
 /** The share goes on when its screen closes, so it reports to the store and the snackbar. */
-export function useShareProject(projectId) {
+export function useShareProject({ id: projectId, title }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const refreshLocalData = useRefreshLocalData();
-  const showError = useShowError();
 
   function runShare(services) {
     let hasStarted = false;
@@ -52,11 +50,12 @@ export function useShareProject(projectId) {
   return useCloudMutation(runShare, {
     onSuccess() {
       haptics.playSuccess();
-      showSnackbar(t('sharing.project.shared'));
+      showSnackbar(t('sharing.project.shared', { title }));
     },
     onError(error) {
       setShareAttempt(projectId, { error });
-      showError(error);
+      haptics.playError();
+      showSnackbar(t('sharing.project.failed', { title }));
     },
   });
 }

@@ -16,38 +16,50 @@ import { deleteUnusedPhotos } from './photos';
  * @returns {Promise<string>} The new project's id.
  */
 export async function downloadProject(services, { cloudId, fallbackTitle, onProgress, signal }) {
-  const { api, database } = services;
-  // Read again, because an update since the screen opened may have deleted photos.
-  const cloudProject = await api.getProject(cloudId);
-  const { photoUrls, steps, lines, ...texts } = normalizeCloudProject(cloudProject, fallbackTitle);
-  const allUrls = [...new Set([...photoUrls, ...steps.map((step) => step.photoUrl)])];
-  const serverUrls = allUrls.filter((url) => api.resolvePhotoUrl(url));
   const pathsByUrl = new Map();
-
-  function reportProgressOrAbort() {
-    if (signal?.aborted) {
-      throw new DomainError('library.downloadCanceled', `download of ${cloudId} was aborted`);
-    }
-    onProgress?.({ completedCount: pathsByUrl.size, totalCount: serverUrls.length });
-  }
-
   try {
-    reportProgressOrAbort();
-    for (const url of serverUrls) {
-      pathsByUrl.set(url, await downloadPhoto(services, api.resolvePhotoUrl(url)));
-      reportProgressOrAbort();
+    // Read again, because an update since the screen opened may have deleted photos.
+    const cloudProject = await services.api.getProject(cloudId, { signal });
+    const content = normalizeCloudProject(cloudProject, fallbackTitle);
+    const urls = listServerPhotoUrls(services.api, content);
+
+    for (const url of urls) {
+      assertNotAborted(signal);
+      onProgress?.({ completedCount: pathsByUrl.size, totalCount: urls.length });
+      const absoluteUrl = services.api.resolvePhotoUrl(url);
+      pathsByUrl.set(url, await downloadPhoto(services, absoluteUrl, { signal }));
     }
-    return await database.transaction(async (transaction) =>
-      saveProject(transaction, {
-        ...texts,
-        sourceCloudId: cloudId,
-        photoPaths: photoUrls.map((url) => pathsByUrl.get(url)).filter(Boolean),
-        steps: steps.map(({ text, photoUrl }) => ({ text, photoPath: pathsByUrl.get(photoUrl) })),
-        lines: matchCloudLines(await loadPartIndex(transaction, lines), lines),
-      }),
-    );
+    assertNotAborted(signal);
+    onProgress?.({ completedCount: urls.length, totalCount: urls.length });
+
+    return await saveDownload(services.database, { cloudId, content, pathsByUrl });
   } catch (error) {
     await deleteUnusedPhotos(services, [...pathsByUrl.values()]);
+    // An abort also surfaces as the failure of the request that was running.
+    assertNotAborted(signal);
     throw error;
   }
+}
+
+function listServerPhotoUrls(api, { photoUrls, steps }) {
+  const urls = new Set([...photoUrls, ...steps.map((step) => step.photoUrl)]);
+  return [...urls].filter((url) => api.resolvePhotoUrl(url));
+}
+
+function assertNotAborted(signal) {
+  if (signal?.aborted) throw new DomainError('library.downloadCanceled', 'signal is aborted');
+}
+
+function saveDownload(database, { cloudId, content, pathsByUrl }) {
+  const { title, description, photoUrls, steps, lines } = content;
+  return database.transaction(async (transaction) =>
+    saveProject(transaction, {
+      title,
+      description,
+      sourceCloudId: cloudId,
+      photoPaths: photoUrls.map((url) => pathsByUrl.get(url)).filter(Boolean),
+      steps: steps.map(({ text, photoUrl }) => ({ text, photoPath: pathsByUrl.get(photoUrl) })),
+      lines: matchCloudLines(await loadPartIndex(transaction, lines), lines),
+    }),
+  );
 }

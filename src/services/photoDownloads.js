@@ -8,14 +8,19 @@ import { storePhoto } from './photos';
  * @param {string} url A result of `api.resolvePhotoUrl`.
  * @returns {Promise<string>} The stored photo's path.
  */
-export async function downloadPhoto(services, url) {
+export async function downloadPhoto(services, url, { signal } = {}) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const abortDownload = () => controller.abort();
+  const timer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+  signal?.addEventListener('abort', abortDownload);
   const uri = await services.fileStore
     .downloadToCache(url, { signal: controller.signal })
     .catch((error) => {
       throw new DomainError('library.downloadFailed', `GET ${url} failed: ${error.message}`);
     })
-    .finally(() => clearTimeout(timer));
+    .finally(() => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abortDownload);
+    });
   return storePhoto(services, uri);
 }

@@ -30,7 +30,11 @@ test('a shared project keeps the cloud id and owner of its record', async () => 
   await share();
 
   const [{ cloudId, ownerId }] = fakeApi.listProjects();
-  expect(await loadProject()).toMatchObject({ shareState: 'shared', cloudId, cloudOwnerId: ownerId });
+  expect(await loadProject()).toMatchObject({
+    shareState: 'shared',
+    cloudId,
+    cloudOwnerId: ownerId,
+  });
 });
 
 test('a share sends the required parts without stock or bins', async () => {

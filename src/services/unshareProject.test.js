@@ -71,7 +71,8 @@ test('unsharing a record that the server no longer has makes the project local',
 test('unsharing removes a copy whose reply was lost, also beyond the first page', async () => {
   await shareWithLostReply();
   const installId = await getInstallId(services);
-  for (let index = 0; index < 20; index += 1) fakeApi.seedProject({ title: 'Other' }, { installId });
+  for (let index = 0; index < 20; index += 1)
+    fakeApi.seedProject({ title: 'Other' }, { installId });
 
   await unshare();
 

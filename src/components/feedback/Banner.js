@@ -7,17 +7,29 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TONES } from './tones';
 
-/** A notice within a screen. `action` is `{ label, onPress }`. */
+/** A notice within a screen. `action` is `{ label, disabled?, onPress }`, by default under the text. */
 export function Banner({
   tone = 'warning',
   icon = 'information-circle-outline',
   title,
   message,
   action,
+  isActionBeside = false,
   style,
 }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const actionLink = action && (
+    <Touchable
+      disabled={action.disabled}
+      onPress={action.onPress}
+      style={[styles.action, isActionBeside && styles.actionBeside]}
+    >
+      <Text variant="label" color={foreground} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       aria-live="polite"
@@ -35,14 +47,9 @@ export function Banner({
             {message}
           </Text>
         )}
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" color={foreground} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {!isActionBeside && actionLink}
       </View>
+      {isActionBeside && actionLink}
     </View>
   );
 }
@@ -59,5 +66,6 @@ const styles = StyleSheet.create({
     marginTop: -6,
     marginBottom: -12,
   },
+  actionBeside: { marginTop: -13, marginBottom: -13 },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -14,7 +14,13 @@ export const CARD_MARGIN = 6;
 export const COVER_HEIGHT = 112;
 
 /** `lines` are the project's matched lines, once known. `isRow` puts the cover beside the texts. */
-export const LibraryCard = memo(function LibraryCard({ project, lines, isRow, onPress }) {
+export const LibraryCard = memo(function LibraryCard({
+  project,
+  lines,
+  listUpdatedAt,
+  isRow,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const facts = [
@@ -32,6 +38,7 @@ export const LibraryCard = memo(function LibraryCard({ project, lines, isRow, on
     >
       <CloudProjectCover
         project={project}
+        listUpdatedAt={listUpdatedAt}
         size={88}
         style={isRow ? styles.rowCover : styles.cover}
       />

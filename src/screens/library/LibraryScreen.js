@@ -92,6 +92,7 @@ export function LibraryScreen({ navigation }) {
           <LibraryCard
             project={item}
             lines={linesByCloudId[item.cloudId]}
+            listUpdatedAt={list.updatedAt}
             isRow={columnCount === 1}
             onPress={openProject}
           />

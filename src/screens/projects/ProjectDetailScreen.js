@@ -1,3 +1,4 @@
+import { OfflineNote } from '../../components/cloud/OfflineNote';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Footer } from '../../components/layout/Footer';
@@ -5,7 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useProject } from '../../hooks/useProjects';
 import { BuildButton } from '../build/BuildButton';
-import { ShareButton, ShareOfflineNote } from '../sharing/ShareButton';
+import { ShareButton } from '../sharing/ShareButton';
 import { DeletedProjectState } from './DeletedProjectState';
 import { ProjectContent } from './detail/ProjectContent';
 
@@ -26,11 +27,11 @@ export function ProjectDetailScreen({ route }) {
     <Screen isFullBleed>
       <ProjectContent project={project} />
       <Footer>
+        <OfflineNote />
         <ButtonRow>
           <ShareButton project={project} />
           <BuildButton projectId={project.id} />
         </ButtonRow>
-        <ShareOfflineNote />
       </Footer>
     </Screen>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
-import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShareProject, useShareStatus } from '../../hooks/useSharing';
 import { ShareProjectSheet } from './ShareProjectSheet';
@@ -11,8 +10,8 @@ import { ShareProjectSheet } from './ShareProjectSheet';
 const ACTIONS = {
   local: { icon: 'share-outline', labelKey: 'sharing.project.share' },
   publishing: { labelKey: 'sharing.badge.publishing' },
-  shared: { icon: 'sync-outline', labelKey: 'sharing.project.update' },
-  failed: { icon: 'refresh', labelKey: 'sharing.project.retry' },
+  shared: { labelKey: 'sharing.project.update' },
+  failed: { labelKey: 'sharing.project.retry' },
 };
 
 /** Share, Update share or Retry, whichever the project's state allows. */
@@ -20,7 +19,7 @@ export function ShareButton({ project }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { hasOtherOwner } = useShareStatus(project);
-  const share = useShareProject(project.id);
+  const share = useShareProject(project);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { icon, labelKey } = ACTIONS[project.shareState];
 
@@ -51,18 +50,6 @@ export function ShareButton({ project }) {
   );
 }
 
-/** Goes under the row of a ShareButton, and says why it is disabled. */
-export function ShareOfflineNote() {
-  const { t } = useTranslation();
-  if (useIsOnline()) return null;
-  return (
-    <Text aria-live="polite" variant="caption" style={styles.note}>
-      {t('library.needsConnection')}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  note: { width: '48%', marginTop: -4, textAlign: 'center' },
 });

@@ -56,5 +56,5 @@ export function ShareProjectSheet({ project, onConfirm, onClose }) {
 const styles = StyleSheet.create({
   texts: { gap: 2 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  photo: { width: 56, height: 56, borderRadius: 10 },
+  photo: { width: 48, height: 48, borderRadius: 10 },
 });

@@ -1,20 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { TransferProgress } from '../../components/cloud/TransferProgress';
-import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
-import { TONES } from '../../components/feedback/tones';
-import { Icon } from '../../components/Icon';
 import { Card } from '../../components/layout/Card';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { Text } from '../../components/Text';
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDetachShare, useShareStatus, useUnshareProject } from '../../hooks/useSharing';
-import { useTheme } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useShareAttempts } from '../../stores/shareAttemptStore';
 import { showSnackbar } from '../../stores/snackbarStore';
@@ -80,37 +73,27 @@ export function ShareStatus({ project }) {
     };
   }
 
-  return <StatusRow projectId={project.id} {...describeStatus()} />;
+  return <StatusBanner projectId={project.id} {...describeStatus()} />;
 }
 
-function StatusRow({ projectId, tone, icon, title, message }) {
+function StatusBanner({ projectId, ...bannerProps }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const unshare = useUnshareProject({
     onSuccess: () => showSnackbar(t('sharing.project.unshared')),
   });
-  const { background, foreground } = TONES[tone];
 
   return (
-    <View style={[styles.row, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
-      <View aria-live="polite" style={styles.texts}>
-        <Text variant="label" color={foreground}>
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text variant="secondary" color={foreground}>
-            {message}
-          </Text>
-        )}
-      </View>
-      <Button
-        variant="outline"
-        label={t('sharing.project.unshare')}
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
+    <>
+      <Banner
+        {...bannerProps}
+        isActionBeside={!bannerProps.message}
+        action={{
+          label: t('sharing.project.unshare'),
+          disabled: !isOnline,
+          onPress: () => setIsConfirming(true),
+        }}
       />
       {isConfirming && (
         <ConfirmSheet
@@ -123,19 +106,6 @@ function StatusRow({ projectId, tone, icon, title, message }) {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE + 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingLeft: 12,
-    paddingRight: 8,
-    borderRadius: RADII.field,
-  },
-  texts: { flex: 1, gap: 1, paddingVertical: 10 },
-});

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OfflineNote } from '../../../components/cloud/OfflineNote';
 import { TransferProgress } from '../../../components/cloud/TransferProgress';
 import { Button } from '../../../components/controls/Button';
 import { Footer } from '../../../components/layout/Footer';
-import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { OpenLocalProjectButton } from './OpenLocalProjectButton';
 
@@ -38,17 +38,13 @@ export function DownloadFooter({ download, localProject, onDownload }) {
   }
   return (
     <Footer>
+      <OfflineNote />
       <Button
         icon="download-outline"
         label={t('library.download.action')}
         disabled={!isOnline}
         onPress={onDownload}
       />
-      {!isOnline && (
-        <Text variant="caption" style={styles.note}>
-          {t('library.needsConnection')}
-        </Text>
-      )}
     </Footer>
   );
 }
@@ -56,5 +52,4 @@ export function DownloadFooter({ download, localProject, onDownload }) {
 const styles = StyleSheet.create({
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 16 },
   progress: { flex: 1 },
-  note: { textAlign: 'center' },
 });

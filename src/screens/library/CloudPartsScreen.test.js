@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../dev/fakeApi';
+import { createPart } from '../../../dev/testing/inventory';
+import { startConnectedServices } from '../../../dev/testing/library';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+let fakeApi;
+let services;
+let cloudId;
+let user;
+
+const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+
+async function openCloudParts() {
+  ({ user } = await renderApp({ services }));
+  await pressButton(/^From cloud/);
+}
+
+beforeEach(async () => {
+  fakeApi = createFakeApi();
+  services = await startConnectedServices(fakeApi);
+  ({ cloudId } = fakeApi.seedPart({
+    brand: 'TI',
+    partNumber: 'NE555P',
+    category: 'Timers',
+    photoUrl: fakeApi.seedPhoto(),
+  }));
+});
+
+test('a cloud part is saved with its photo and no stock', async () => {
+  await openCloudParts();
+  await pressButton(/^NE555P/);
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'View photo' });
+  expect(
+    await services.database.getAll('SELECT brand, total_quantity, source_cloud_id FROM part'),
+  ).toEqual([{ brand: 'TI', total_quantity: 0, source_cloud_id: cloudId }]);
+});
+
+test('a part that the inventory holds is marked', async () => {
+  await createPart(services.database, { brand: 'TI', partNumber: 'NE555P' });
+  ({ user } = await renderApp({ services }));
+
+  await pressButton(/^Add a part/);
+  await pressButton(/^From cloud/);
+
+  expect(await screen.findByText('In your parts')).toBeOnTheScreen();
+});
+
+test('a search with no match says so', async () => {
+  await openCloudParts();
+
+  fireEvent.changeText(await screen.findByLabelText('Search shared parts'), 'lm386');
+
+  expect(await screen.findByText('No shared parts match')).toBeOnTheScreen();
+});
+
+test('a part can be reported', async () => {
+  await openCloudParts();
+  await pressButton('More for NE555P');
+  await pressButton(/^Report this part/);
+  await user.press(await screen.findByRole('radio', { name: 'Something else' }));
+
+  await pressButton('Send report');
+
+  await screen.findByText('Thanks. Your report was sent.');
+  expect(fakeApi.listReports()).toEqual([{ targetType: 'part', cloudId, reason: 'other' }]);
+});
+
+test('hiding the author of a whole page shows the parts of the next page', async () => {
+  const installId = services.crypto.createUuid();
+  for (let number = 1; number <= 40; number += 1) {
+    fakeApi.seedPart({ partNumber: `SPAM-${number}` }, { installId });
+  }
+  await openCloudParts();
+  await pressButton('More for SPAM-40');
+
+  await pressButton(/^Hide this author/);
+
+  await screen.findByText('NE555P');
+  expect(screen.queryAllByText(/^SPAM/)).toEqual([]);
+});

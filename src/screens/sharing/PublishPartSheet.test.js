@@ -1,0 +1,39 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../dev/fakeApi';
+import { createPart } from '../../../dev/testing/inventory';
+import { startConnectedServices } from '../../../dev/testing/library';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+let fakeApi;
+let services;
+let user;
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => user.press(await findButton(name));
+
+beforeEach(async () => {
+  fakeApi = createFakeApi();
+  services = await startConnectedServices(fakeApi);
+  await createPart(services.database, { partNumber: 'NE555P' });
+  ({ user } = await renderApp({ services }));
+  await pressButton(/^NE555P/);
+});
+
+test('publishing again after a lost reply leaves one record', async () => {
+  fakeApi.failRequest({}, { isApplied: true });
+  await pressButton('Publish to cloud');
+  await pressButton('I accept');
+  await pressButton('Publish');
+
+  await pressButton('Try again');
+
+  await screen.findByText(/^Published/);
+  expect(fakeApi.listParts()).toHaveLength(1);
+});
+
+test('offline, Publish to cloud is disabled with a note', async () => {
+  await act(() => services.networkStatus.setOnline(false));
+
+  expect(await findButton('Publish to cloud, Needs connection')).toBeDisabled();
+});

@@ -1,4 +1,8 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  api.cache.using(() => process.env.NODE_ENV);
+  return {
+    presets: ['babel-preset-expo'],
+    // Rewrites imports from Paper's index, so that only the components in use are bundled.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

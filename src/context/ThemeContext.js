@@ -1,12 +1,14 @@
 import { createContext, useMemo } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { FONT_FAMILIES, lightTheme } from '../constants/theme';
 
 export const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ theme, children }) {
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Paper's default theme. Importing MD3LightTheme would bundle all of Paper's components.
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(baseTheme, theme), [baseTheme, theme]);
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>
@@ -14,14 +16,14 @@ export function ThemeProvider({ theme, children }) {
   );
 }
 
-function createPaperTheme({ isDark, colors }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme, { isDark, colors }) {
   const fonts = Object.entries(baseTheme.fonts).map(([variant, font]) => [
     variant,
     { ...font, fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
   ]);
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: Object.fromEntries(fonts),
     // Paper draws text and outlines in its primary colour, and yellow is only ever a fill.
     colors: { ...baseTheme.colors, ...colors, primary: colors.link },

@@ -1,6 +1,16 @@
+// Constructing an Intl formatter is slow on Android, so each is built once.
 const formattersByLanguage = new Map();
+const numberFormatsByKey = new Map();
 
-/** Cached, because constructing an Intl formatter is slow on Android. */
+/** @param {'decimal' | 'percent'} [style] */
+export function getNumberFormat(language, style = 'decimal') {
+  const key = `${language} ${style}`;
+  if (!numberFormatsByKey.has(key)) {
+    numberFormatsByKey.set(key, new Intl.NumberFormat(language, { style }));
+  }
+  return numberFormatsByKey.get(key);
+}
+
 export function getFormatters(i18n) {
   const { language } = i18n;
   if (!formattersByLanguage.has(language)) {
@@ -10,7 +20,7 @@ export function getFormatters(i18n) {
 }
 
 function createFormatters(language, t) {
-  const numberFormat = new Intl.NumberFormat(language);
+  const numberFormat = getNumberFormat(language);
   const timeFormat = new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit' });
   const dayOptions = { day: 'numeric', month: 'short' };
   const dayFormat = new Intl.DateTimeFormat(language, dayOptions);

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { getNumberFormat } from './formatters';
 import { en } from './locales/en';
 
 const FALLBACK_LANGUAGE = 'en';
@@ -21,6 +22,11 @@ i18n.use(initReactI18next).init({
   // Native text is not HTML.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own number format builds and keeps an Intl.NumberFormat for every value that it shows.
+i18n.services.formatter.add('number', (number, language, { style }) =>
+  getNumberFormat(language, style).format(number),
+);
 
 /**
  * The language tag to show the app in. It carries the phone's region where the phone lists that

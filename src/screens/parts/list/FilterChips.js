@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -10,9 +11,21 @@ const NO_FACETS = { lowStockCount: 0, categories: [] };
 
 /** All, Low stock and the categories that the search finds parts in. The counts wait for the list. */
 export function FilterChips({ searchText, isListLoaded, value, onChange }) {
-  const { t } = useTranslation();
   const { data: facets = NO_FACETS } = usePartFacets(searchText, { enabled: isListLoaded });
   const { data: selectedCategory } = useCategory(value.categoryId ?? null);
+  return (
+    <ChipList
+      facets={facets}
+      selectedCategory={selectedCategory}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+/** Renders when the counts change, and not on each keystroke. */
+const ChipList = memo(function ChipList({ facets, selectedCategory, value, onChange }) {
+  const { t } = useTranslation();
 
   // The active chip stays, even at 0, so that the reason for an empty list is in view.
   const isSelectedMissing =
@@ -56,7 +69,7 @@ export function FilterChips({ searchText, isListLoaded, value, onChange }) {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,6 +36,10 @@ export function PartBrowser({ store, header, fixedFilter, emptyState, bottomInse
     [searchText, chipFilter, fixedFilter],
   );
   const query = usePartList({ filter, sort });
+  const renderItem = useCallback(
+    ({ item }) => <SelectablePartRow part={item} store={store} />,
+    [store],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -87,7 +91,7 @@ export function PartBrowser({ store, header, fixedFilter, emptyState, bottomInse
               data={parts}
               pagedQuery={query}
               bottomInset={isSelecting ? 0 : bottomInset}
-              renderItem={({ item }) => <SelectablePartRow part={item} store={store} />}
+              renderItem={renderItem}
               ListEmptyComponent={searchText === '' && emptyState ? emptyState : noMatchState}
             />
           )}

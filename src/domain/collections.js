@@ -31,3 +31,14 @@ export function moveItem(items, fromIndex, toIndex) {
   movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
   return movedItems;
 }
+
+/** @param {Uint8Array[]} chunks */
+export function concatenateChunks(chunks) {
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

@@ -1,6 +1,6 @@
 import { Deflate, strToU8 } from 'fflate';
 
-import { splitIntoBatches, sumBy } from '../collections';
+import { splitIntoBatches, concatenateChunks } from '../collections';
 import { DomainError } from '../DomainError';
 import {
   calculateCrc,
@@ -26,16 +26,6 @@ function assertAtMost(name, value, limit) {
   if (value > limit) {
     throw new DomainError('backup.tooLarge', `${name} must be at most ${limit}, got ${value}`);
   }
-}
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 async function deflateBytes(bytes, yieldControl) {

@@ -1,25 +1,37 @@
 import JSZip from 'jszip';
 
+import { concatenateChunks } from '../collections';
 import { CELL_STYLES, createPackageFiles, getSheetPath } from './packageFiles';
 import { SPREADSHEET_NAMESPACE, XML_DECLARATION, escapeXml } from './xml';
 
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-const ROWS_PER_BATCH = 500;
+const ITEMS_PER_BATCH = 250;
 
 function createStringTable() {
   const indexesByText = new Map();
-  const elements = [];
   return {
     getIndex(text) {
-      if (!indexesByText.has(text)) {
-        indexesByText.set(text, elements.length);
-        elements.push(`<si><t xml:space="preserve">${escapeXml(text)}</t></si>`);
-      }
+      if (!indexesByText.has(text)) indexesByText.set(text, indexesByText.size);
       return indexesByText.get(text);
     },
-    toXml: () =>
-      `${XML_DECLARATION}<sst xmlns="${SPREADSHEET_NAMESPACE}">${elements.join('')}</sst>`,
+    listTexts: () => [...indexesByText.keys()],
   };
+}
+
+// The native encoder is several times faster than the one that JSZip applies to a string.
+const encodeText = (text) => new TextEncoder().encode(text);
+
+/** The bytes of `head`, each item's XML and `tail`. No step handles the whole file as a string. */
+async function encodeXmlFile({ head, items, createItemXml, tail }, yieldControl) {
+  const chunks = [encodeText(XML_DECLARATION + head)];
+  for (let start = 0; start < items.length; start += ITEMS_PER_BATCH) {
+    const batch = items.slice(start, start + ITEMS_PER_BATCH);
+    chunks.push(
+      encodeText(batch.map((item, index) => createItemXml(item, start + index)).join('')),
+    );
+    await yieldControl();
+  }
+  return concatenateChunks([...chunks, encodeText(tail)]);
 }
 
 function createRowXml(values, rowNumber, strings) {
@@ -37,27 +49,33 @@ function createRowXml(values, rowNumber, strings) {
 const getRange = ({ columns, rows }) =>
   `A1:${COLUMN_LETTERS[columns.length - 1]}${rows.length + 1}`;
 
-async function createSheetXml(sheet, strings, yieldControl) {
-  const rows = [sheet.columns.map((column) => column.title), ...sheet.rows];
-  const batches = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
-    const batch = rows.slice(start, start + ROWS_PER_BATCH);
-    batches.push(batch.map((row, index) => createRowXml(row, start + index + 1, strings)).join(''));
-    await yieldControl();
-  }
+function describeSheetFile(sheet, strings) {
   const columns = sheet.columns.map(
     ({ width }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
-  return `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
+  const head = `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
 <dimension ref="${getRange(sheet)}"/>
 <sheetViews><sheetView workbookViewId="0">
 <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
 </sheetView></sheetViews>
 <cols>${columns.join('')}</cols>
-<sheetData>${batches.join('')}</sheetData>
-<autoFilter ref="${getRange(sheet)}"/>
-</worksheet>`;
+<sheetData>`;
+  return {
+    head,
+    items: [sheet.columns.map((column) => column.title), ...sheet.rows],
+    createItemXml: (row, index) => createRowXml(row, index + 1, strings),
+    tail: `</sheetData>\n<autoFilter ref="${getRange(sheet)}"/>\n</worksheet>`,
+  };
+}
+
+function describeStringsFile(strings) {
+  return {
+    head: `<sst xmlns="${SPREADSHEET_NAMESPACE}">`,
+    items: strings.listTexts(),
+    createItemXml: (text) => `<si><t xml:space="preserve">${escapeXml(text)}</t></si>`,
+    tail: '</sst>',
+  };
 }
 
 // generateAsync would compress in one stretch: React Native runs its setImmediate as a microtask.
@@ -95,16 +113,17 @@ function streamZip(zip, write, yieldControl) {
  */
 export async function writeWorkbook(sheets, { write, yieldControl = async () => {} }) {
   const zip = new JSZip();
-  // The native encoder is several times faster than the one that JSZip applies to a string.
-  const encoder = new TextEncoder();
-  const addFile = (path, xml) => zip.file(path, encoder.encode(xml), { createFolders: false });
+  const addFile = (path, bytes) => zip.file(path, bytes, { createFolders: false });
   const outlines = sheets.map((sheet) => ({ name: sheet.name, range: getRange(sheet) }));
-  createPackageFiles(outlines).forEach(([path, xml]) => addFile(path, xml));
+  createPackageFiles(outlines).forEach(([path, xml]) => addFile(path, encodeText(xml)));
 
   const strings = createStringTable();
   for (const [index, sheet] of sheets.entries()) {
-    addFile(`xl/${getSheetPath(index)}`, await createSheetXml(sheet, strings, yieldControl));
+    addFile(
+      `xl/${getSheetPath(index)}`,
+      await encodeXmlFile(describeSheetFile(sheet, strings), yieldControl),
+    );
   }
-  addFile('xl/sharedStrings.xml', strings.toXml());
+  addFile('xl/sharedStrings.xml', await encodeXmlFile(describeStringsFile(strings), yieldControl));
   await streamZip(zip, write, yieldControl);
 }

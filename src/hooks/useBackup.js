@@ -7,7 +7,7 @@ import { shareBackup } from '../services/backup/createBackup';
 import { inspectBackup } from '../services/backup/inspectBackup';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import { replacePreferences, setPreferences, usePreferences } from '../stores/preferencesStore';
-import { hideSnackbar } from '../stores/snackbarStore';
+import { hideSnackbar, showSnackbar } from '../stores/snackbarStore';
 import { useLocalQuery, useResetLocalData, useTask } from './useLocalData';
 
 export function useContentCounts() {
@@ -80,8 +80,9 @@ export function useInspectBackup() {
   }));
 }
 
-/** Takes `{ uri }`. */
+/** Takes `{ uri }`. It reports success itself, since the user may have left the screen by then. */
 export function useRestoreBackup() {
+  const { i18n } = useTranslation();
   const resetLocalData = useResetLocalData();
   return useCancelableTask(async (services, options) => {
     // Its Undo would belong to the data that is being replaced.
@@ -89,5 +90,7 @@ export function useRestoreBackup() {
     await restoreBackup(services, { ...options, savePreferences: replacePreferences });
     await resetLocalData();
     services.haptics.playSuccess();
+    // The restore may have changed the language.
+    showSnackbar(i18n.t('backup.restored'));
   });
 }

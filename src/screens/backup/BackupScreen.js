@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import {
@@ -9,27 +8,21 @@ import {
   useShareBackup,
 } from '../../hooks/useBackup';
 import { ROUTES } from '../../navigation/routes';
-import { showSnackbar } from '../../stores/snackbarStore';
 import { BackupNotices } from './BackupNotices';
 import { BackupOverview } from './BackupOverview';
 import { RestoreReview } from './RestoreReview';
 import { TaskProgress } from './TaskProgress';
 
 export function BackupScreen({ navigation }) {
-  const { t } = useTranslation();
   const backup = useShareBackup();
   const picker = usePickBackupFile();
   const inspection = useInspectBackup();
   const restore = useRestoreBackup();
 
   // New tabs start without the filters and selections that referred to the replaced records.
-  const showRestoredData = useEffectEvent(() => {
-    navigation.reset({ routes: [{ name: ROUTES.tabs }] });
-    showSnackbar(t('backup.restored'));
-  });
   useEffect(() => {
-    if (restore.isSuccess) showRestoredData();
-  }, [restore.isSuccess]);
+    if (restore.isSuccess) navigation.reset({ routes: [{ name: ROUTES.tabs }] });
+  }, [navigation, restore.isSuccess]);
 
   function clearNotices() {
     backup.reset();

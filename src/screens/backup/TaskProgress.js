@@ -20,6 +20,8 @@ const ICONS = {
 export function TaskProgress({ kind, task }) {
   const { t } = useTranslation();
   const title = t(`backup.progress.${kind}.title`);
+  // Once its progress is complete, a restore is committing and can no longer be stopped.
+  const isCancelable = task.progress < 1;
   return (
     <>
       <Header title={t('backup.title')} />
@@ -36,15 +38,22 @@ export function TaskProgress({ kind, task }) {
         </Text>
       </ScrollContent>
       <Footer>
-        <Button variant="secondary" label={t('common.cancel')} onPress={task.cancel} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          disabled={!isCancelable}
+          onPress={task.cancel}
+        />
       </Footer>
-      <LeaveGuard
-        isActive
-        title={t('backup.progress.stop.title')}
-        message={t('backup.progress.stop.message')}
-        confirmLabel={t('backup.progress.stop.confirm')}
-        cancelLabel={t('backup.progress.stop.cancel')}
-      />
+      {isCancelable && (
+        <LeaveGuard
+          isActive
+          title={t('backup.progress.stop.title')}
+          message={t('backup.progress.stop.message')}
+          confirmLabel={t('backup.progress.stop.confirm')}
+          cancelLabel={t('backup.progress.stop.cancel')}
+        />
+      )}
     </>
   );
 }

@@ -66,12 +66,7 @@ export function createLibraryApi(options) {
     uploadPhoto(uploadPart) {
       const data = new FormData();
       data.append('photo', uploadPart);
-      // Without this header axios labels the body as URL-encoded, which Android refuses to send.
-      const headers = { 'Content-Type': 'multipart/form-data' };
-      return sendRequest(
-        { method: 'post', url: '/media', data, headers },
-        schemas.zUploadPhotoResponse,
-      );
+      return sendRequest({ method: 'post', url: '/media', data }, schemas.zUploadPhotoResponse);
     },
 
     /** @param {import('./generated/types').ReportInput} report */

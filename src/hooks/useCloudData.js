@@ -93,7 +93,8 @@ export function useCloudList(key, fetchPage, searchText = '') {
     isFetching,
     isPreviousSearch: query.isPlaceholderData && !isDegraded,
     hasNextPage,
-    fetchNextPage: () => isOnline && fetchNextPage(),
+    // `fetchNextPage` ignores `enabled`, and would mark the earlier pages as fresh.
+    fetchNextPage: () => options.enabled && fetchNextPage(),
     refetch: () => query.refetch(),
   };
 }

@@ -124,6 +124,16 @@ test('a project that was unshared meanwhile says so', async () => {
   expect(await screen.findByText('No longer shared')).toBeOnTheScreen();
 });
 
+test('a project that was unshared meanwhile leaves the list', async () => {
+  await openLibrary();
+  fakeApi.forgetRecord(cloudId);
+  await pressButton(/^Binary clock/);
+
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
+});
+
 test('a report reaches the server with its reason', async () => {
   await fillReport();
 

@@ -5,7 +5,11 @@ test.each([
   ['a brand of 201 characters', { brand: 'x'.repeat(201), partNumber: 'A' }, 'tooLong:200'],
   ['a datasheet without a scheme', { partNumber: 'A', datasheetUrl: 'a.pdf' }, 'urlScheme'],
   ['a script as datasheet', { partNumber: 'A', datasheetUrl: 'javascript:x' }, 'urlScheme'],
-  ['a minimum above 999,999', { partNumber: 'A', minimumQuantity: 1_000_000 }, 'quantityRange'],
+  [
+    'a minimum above 999,999',
+    { partNumber: 'A', minimumQuantity: 1_000_000 },
+    'quantityRange:999999',
+  ],
 ])('a part with %s is invalid', (_, part, expectedMessage) => {
   expect(partSchema.safeParse(part).error.issues).toMatchObject([{ message: expectedMessage }]);
 });

@@ -13,6 +13,8 @@ import {
 import { DomainError } from './DomainError';
 import { createTextSchema } from './validation';
 
+const REQUIRED_QTY_RANGE_MESSAGE = `requiredQtyRange:${MAX_QUANTITY}`;
+
 const optionalStringSchema = z.string().nullable().default(null);
 const partTextSchema = createTextSchema(MAX_PART_TEXT_LENGTH).default('');
 
@@ -25,9 +27,9 @@ export const projectLineSchema = z
     partNumber: partTextSchema,
     description: partTextSchema,
     requiredQty: z
-      .int('requiredQtyRange')
-      .min(1, 'requiredQtyRange')
-      .max(MAX_QUANTITY, 'requiredQtyRange'),
+      .int(REQUIRED_QTY_RANGE_MESSAGE)
+      .min(1, REQUIRED_QTY_RANGE_MESSAGE)
+      .max(MAX_QUANTITY, REQUIRED_QTY_RANGE_MESSAGE),
   })
   .refine((line) => line.partId !== null || line.partNumber !== '' || line.description !== '', {
     message: 'partIdentityRequired',

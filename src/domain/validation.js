@@ -15,10 +15,12 @@ export function createTextSchema(maxLength) {
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'nameRequired');
 
+const QUANTITY_RANGE_MESSAGE = `quantityRange:${MAX_QUANTITY}`;
+
 export const quantitySchema = z
-  .int('quantityRange')
-  .min(0, 'quantityRange')
-  .max(MAX_QUANTITY, 'quantityRange');
+  .int(QUANTITY_RANGE_MESSAGE)
+  .min(0, QUANTITY_RANGE_MESSAGE)
+  .max(MAX_QUANTITY, QUANTITY_RANGE_MESSAGE);
 
 export const httpUrlSchema = createTextSchema(MAX_URL_LENGTH).refine(
   (url) => url === '' || /^https?:\/\/[^\s/]/i.test(url),

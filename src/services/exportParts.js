@@ -35,5 +35,5 @@ export async function exportParts({ database, fileStore, shareSheet }, { partIds
 
   const fileName = `${t('export.fileName', { date: formatLocalIsoDate(new Date()) })}.xlsx`;
   const uri = await writeCacheFile(fileStore, fileName, sheets);
-  await shareSheet.shareFile(uri, { ...WORKBOOK_TYPE, title: t('export.shareTitle') });
+  await shareSheet.shareFile(uri, { ...WORKBOOK_TYPE, title: t('settings.export.title') });
 }

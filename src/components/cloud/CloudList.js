@@ -79,7 +79,7 @@ function ListFooter({ list }) {
     return (
       <Button
         variant="outline"
-        label={t(error ? 'common.retry' : 'library.list.showMore')}
+        label={t(error ? 'common.retry' : 'common.showMore')}
         onPress={hasNextPage ? list.fetchNextPage : list.refetch}
       />
     );

@@ -11,7 +11,7 @@ export function BinField({ bin, onChange, label, pickerProps, ...props }) {
   return (
     <>
       <SelectField
-        label={label ?? t('stock.bin')}
+        label={label ?? t('parts.fields.bin')}
         value={bin?.name}
         placeholder={t('common.picker.bin')}
         onPress={() => setIsPickerOpen(true)}

@@ -4,7 +4,6 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_QUANTITY } from '../../constants/limits';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { Touchable } from '../controls/Touchable';
@@ -21,7 +20,6 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [draft, setDraft] = useState(null);
 
@@ -34,7 +32,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
     setDraft({ text: nextText, initialValue });
     if (nextValue !== value) onChange(nextValue);
     if (nextText !== '' && !isInRange(nextText)) {
-      showSnackbar(t('validation.numberRange', { min: formatNumber(min), max: formatNumber(max) }));
+      showSnackbar(t('validation.numberRange', { min, max }));
     }
   }
 

@@ -20,7 +20,7 @@ export function PhotoField({ photoPath, photoDrafts, onChange }) {
             <Photo isThumbnail path={photoPath} label={t('photos.photo')} style={styles.tile} />
             <Button
               variant="text"
-              label={t('photos.remove')}
+              label={t('common.remove')}
               onPress={() => onChange(null)}
               style={styles.remove}
             />

@@ -21,7 +21,7 @@ export function createPartSheets(t) {
   const createSheet = (name, binColumn) => ({
     name: t(`export.sheets.${name}`),
     columns: [...PART_COLUMNS, binColumn, 'quantity'].map((column) => ({
-      title: t(`export.columns.${column}`),
+      title: t(`parts.fields.${column}`),
       width: COLUMN_WIDTHS[column],
     })),
     rows: [],

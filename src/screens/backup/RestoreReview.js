@@ -67,7 +67,7 @@ export function RestoreReview({ file, notices, onBackUp, onConfirm, onCancel }) 
           <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
           <Button
             variant={replacesData ? 'danger' : 'primary'}
-            label={t(replacesData ? 'backup.review.replace' : 'backup.review.restore')}
+            label={t(replacesData ? 'backup.review.replace' : 'backup.overview.restore')}
             disabled={!countsQuery.isSuccess}
             onPress={onConfirm}
           />

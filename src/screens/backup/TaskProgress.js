@@ -51,7 +51,7 @@ export function TaskProgress({ kind, task }) {
           title={t('backup.progress.stop.title')}
           message={t('backup.progress.stop.message')}
           confirmLabel={t('backup.progress.stop.confirm')}
-          cancelLabel={t('backup.progress.stop.cancel')}
+          cancelLabel={t('common.keepGoing')}
         />
       )}
     </>

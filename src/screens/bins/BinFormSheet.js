@@ -32,7 +32,7 @@ export function BinFormSheet({ bin, onClose }) {
         autoFocus
         control={form.control}
         name="name"
-        label={t('bins.edit.name')}
+        label={t('common.name')}
         placeholder={t('bins.edit.namePlaceholder')}
         autoCorrect={false}
         returnKeyType="next"

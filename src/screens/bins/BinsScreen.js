@@ -69,7 +69,7 @@ export function BinsScreen({ navigation }) {
           <IconButton
             icon="ellipsis-horizontal"
             shape="plain"
-            label={t('bins.actions', { name: bin.name })}
+            label={t('common.moreFor', { name: bin.name })}
             onPress={() => setSheet({ name: 'menu', bin })}
           />
         }

@@ -60,7 +60,7 @@ export function DeleteBinSheet({ binId, onClose }) {
             onPress={targetBin ? () => setIsMoving(true) : chooseMove}
             trailing={
               <InlineSelect
-                label={t('stock.bin')}
+                label={t('parts.fields.bin')}
                 value={targetBin?.name ?? t('bins.deletion.choose')}
                 onPress={chooseMove}
                 style={styles.target}

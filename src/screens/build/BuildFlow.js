@@ -112,8 +112,8 @@ export function BuildFlow({ project: loadedProject }) {
         isActive={tickedCount > 0 || stepIndex > 0}
         title={t('build.leave.title')}
         message={t('build.leave.message')}
-        confirmLabel={t('build.leave.confirm')}
-        cancelLabel={t('build.leave.cancel')}
+        confirmLabel={t('common.leave')}
+        cancelLabel={t('common.keepGoing')}
       />
       {isFinishing && (
         <FinishBuildSheet

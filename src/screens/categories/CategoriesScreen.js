@@ -46,7 +46,7 @@ export function CategoriesScreen({ navigation }) {
         <IconButton
           icon="ellipsis-horizontal"
           shape="plain"
-          label={t('categories.actions', { name: category.name })}
+          label={t('common.moreFor', { name: category.name })}
           onPress={() => setSheet({ name: 'menu', category })}
         />
       }

@@ -51,7 +51,7 @@ export function CategoryFormSheet({ category, onClose }) {
         autoFocus={!category}
         control={form.control}
         name="name"
-        label={t('categories.edit.name')}
+        label={t('common.name')}
         placeholder={t('categories.edit.namePlaceholder')}
         returnKeyType="done"
       />

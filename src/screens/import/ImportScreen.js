@@ -102,15 +102,15 @@ export function ImportScreen({ route }) {
   const isUnconfirmed = !applying.isPending && !applying.isSuccess;
   return (
     <Screen>
-      <Header isModal title={t(isPartsList ? 'import.partsListTitle' : 'import.title')} />
+      <Header isModal title={t(isPartsList ? 'projects.import.label' : 'import.title')} />
       {isUnconfirmed && <StepIndicator step={plan ? 3 : draft ? 2 : 1} />}
       {renderStep()}
       <LeaveGuard
         isActive={Boolean(draft) && isUnconfirmed}
         title={t('import.leave.title')}
         message={t('import.leave.message')}
-        confirmLabel={t('import.leave.confirm')}
-        cancelLabel={t('import.leave.cancel')}
+        confirmLabel={t('common.leave')}
+        cancelLabel={t('common.keepGoing')}
       />
     </Screen>
   );

@@ -50,7 +50,7 @@ export function LabelForm({ bins, initialBinId }) {
         <Section
           title={t('labels.selected', { count: selectedBins.length, total: bins.length })}
           action={{
-            label: t(foundBins.every(isSelected) ? 'labels.selectNone' : 'labels.selectAll'),
+            label: t(foundBins.every(isSelected) ? 'labels.selectNone' : 'common.selectAll'),
             onPress: () => toggleBins(foundBins),
           }}
           style={styles.section}

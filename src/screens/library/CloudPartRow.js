@@ -20,7 +20,7 @@ export function CloudPartRow({ part, localPart, isCopying, onPress, onOpenMenu }
     <IconButton
       icon="ellipsis-horizontal"
       shape="plain"
-      label={t('library.parts.moreFor', { title })}
+      label={t('common.moreFor', { name: title })}
       onPress={onOpenMenu}
       style={styles.menu}
     />

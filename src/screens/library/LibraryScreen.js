@@ -54,7 +54,7 @@ export function LibraryScreen({ navigation }) {
       />
     ) : (
       <NoMatchState
-        title={t('library.noMatch.projects')}
+        title={t('projects.noMatch.title')}
         isCached={list.isCached}
         onClear={() => setSearchText('')}
       />

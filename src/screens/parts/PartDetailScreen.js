@@ -34,7 +34,7 @@ export function PartDetailScreen({ navigation, route }) {
   }
 
   const menuItems = [
-    { icon: 'copy-outline', label: t('parts.detail.duplicate'), onPress: duplicatePart },
+    { icon: 'copy-outline', label: t('common.duplicate'), onPress: duplicatePart },
     {
       icon: 'git-merge-outline',
       label: t('parts.merge.action'),

@@ -39,7 +39,7 @@ export function RestockSheet({ purchase, target, isAfterVisit, onClose }) {
       title={t(isAfterVisit ? 'retailer.restock.question' : 'retailer.restock.action')}
       message={isAfterVisit && t('retailer.restock.message')}
       cancelLabel={t(isAfterVisit ? 'retailer.restock.decline' : 'common.cancel')}
-      confirmLabel={t('retailer.restock.confirm', { quantity })}
+      confirmLabel={t('parts.detail.add', { quantity })}
       isLoading={restock.isPending || restock.isSuccess}
       onConfirm={submit}
       onClose={onClose}
@@ -56,7 +56,12 @@ export function RestockSheet({ purchase, target, isAfterVisit, onClose }) {
               : t('retailer.restock.newPart')}
           </Text>
         </View>
-        <Stepper label={t('stock.quantity')} value={quantity} min={1} onChange={setQuantity} />
+        <Stepper
+          label={t('parts.fields.quantity')}
+          value={quantity}
+          min={1}
+          onChange={setQuantity}
+        />
       </View>
       {target.possibleParts.length > 0 && (
         <PossibleMatchField parts={target.possibleParts} chosenPart={part} onChange={setPart} />

@@ -9,7 +9,7 @@ import { MAX_QUANTITY } from '../../constants/limits';
 import { findQuantityProblem } from '../../domain/bagIntake';
 
 /** What the user should know or may change before a bag is added. Most bags show nothing. */
-export function BagNotices({ session, label, lookup, plan }) {
+export function BagNotices({ session, label, lookup, plan, unsortedBin }) {
   const { t } = useTranslation();
   const { scan, addedBags, editScan } = session;
   const { part } = plan;
@@ -49,7 +49,10 @@ export function BagNotices({ session, label, lookup, plan }) {
         <>
           <Banner
             icon="cube-outline"
-            message={t('scan.waiting.message', { count: part.waitingQuantity })}
+            message={t('scan.waiting.message', {
+              count: part.waitingQuantity,
+              bin: unsortedBin.name,
+            })}
           />
           <SegmentedControl
             options={[

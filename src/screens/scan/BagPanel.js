@@ -47,18 +47,24 @@ export function BagPanel({ session, label, lookup }) {
       }
       onClose={session.closeScan}
     >
-      <BagNotices session={session} label={label} lookup={lookup} plan={plan} />
+      <BagNotices
+        session={session}
+        label={label}
+        lookup={lookup}
+        plan={plan}
+        unsortedBin={unsortedBin}
+      />
       <View style={styles.fields}>
         <SelectField
           isLabelHidden
-          label={t('stock.bin')}
+          label={t('parts.fields.bin')}
           value={bin?.name}
           placeholder={t('scan.noBin')}
           onPress={openPicker}
           style={styles.bin}
         />
         <Stepper
-          label={t('stock.quantity')}
+          label={t('parts.fields.quantity')}
           value={quantity}
           min={1}
           onChange={(value) => editScan({ quantity: value })}
@@ -79,7 +85,7 @@ export function BagPanel({ session, label, lookup }) {
 function describePart(t, part, label) {
   const details = part
     ? [t('scan.knownPart'), t('stock.onHand', { count: part.totalQuantity })]
-    : [t('scan.newPart'), label.brand];
+    : [t('parts.edit.newTitle'), label.brand];
   return details.filter(Boolean).join(' · ');
 }
 

@@ -33,7 +33,7 @@ export function PartChoicePanel({ label, parts, onSelect, onClose }) {
           isDense
           hasChevron
           leading={<IconTile icon="add" color="link" background="primaryContainer" />}
-          title={t('scan.newPart')}
+          title={t('parts.edit.newTitle')}
           subtitle={label.brand}
           onPress={() => onSelect(null)}
         />

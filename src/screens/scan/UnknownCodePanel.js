@@ -35,12 +35,12 @@ export function UnknownCodePanel({ text, onClose }) {
       <Button
         variant="secondary"
         icon="search-outline"
-        label={t('scan.unknown.search')}
+        label={t('common.picker.searchParts')}
         onPress={() => setIsSearchOpen(true)}
       />
       {isSearchOpen && (
         <PartPickerSheet
-          title={t('scan.unknown.search')}
+          title={t('common.picker.searchParts')}
           initialSearchText={text.slice(0, MAX_SEARCH_LENGTH)}
           onSelect={(part) => openScreen(ROUTES.partDetail, { partId: part.id })}
           onClose={() => setIsSearchOpen(false)}

@@ -47,7 +47,7 @@ export function AboutScreen({ navigation }) {
             ))}
           </Card>
         </Section>
-        <Section title={t('settings.about.rulesTitle')}>
+        <Section title={t('sharing.rules.title')}>
           <Card>
             <CommunityRules />
           </Card>

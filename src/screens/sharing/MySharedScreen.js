@@ -23,7 +23,7 @@ export function MySharedScreen() {
 
   function handleRemoved() {
     setRecordToRemove(null);
-    showSnackbar(t('sharing.mine.removed'));
+    showSnackbar(t('sharing.project.unshared'));
   }
 
   return (
@@ -65,7 +65,7 @@ export function MySharedScreen() {
             title: getRecordTitle(targetType, recordToRemove),
           })}
           message={t(`sharing.mine.${targetType}.removeMessage`)}
-          confirmLabel={t('sharing.mine.remove')}
+          confirmLabel={t('common.remove')}
           isLoading={removeRecord.isPending}
           onConfirm={() => removeRecord.mutate(recordToRemove, { onSuccess: handleRemoved })}
           onClose={() => setRecordToRemove(null)}

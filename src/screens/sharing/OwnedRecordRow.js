@@ -41,7 +41,7 @@ export function OwnedRecordRow({ targetType, record, isOffline, onRemove }) {
       action={
         <Button
           variant="outline"
-          label={t('sharing.mine.remove')}
+          label={t('common.remove')}
           aria-label={t('sharing.mine.removeLabel', { title })}
           disabled={isOffline}
           onPress={onRemove}

@@ -29,7 +29,7 @@ export function ShoppingProjectsSheet({ onClose }) {
     <PickerSheet
       title={t('shopping.projects.title')}
       searchProps={{
-        placeholder: t('shopping.projects.search'),
+        placeholder: t('projects.search'),
         value: searchText,
         onChangeText: setSearchText,
       }}

@@ -10,7 +10,7 @@ import { formatSample, getColumnName } from './columnTexts';
 /** Chooses the column of a field, or the several columns of the description. */
 export function ColumnSheet({ field, table, columnIndexes, onChange, onClose }) {
   const { t } = useTranslation();
-  const title = t(`import.fields.${field}`);
+  const title = t(`parts.fields.${field}`);
   // Spreadsheets pad a file with columns that have neither a name nor a value.
   const options = [...table.headers.keys()]
     .filter((index) => table.headers[index] || table.rows.some((row) => row.cells[index]))

@@ -15,7 +15,7 @@ export function MappingRow({ field, table, columnIndexes, onPress }) {
   const { width, fontScale } = useWindowDimensions();
   const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
   const isMapped = columnIndexes.length > 0;
-  const label = t(`import.fields.${field}`);
+  const label = t(`parts.fields.${field}`);
   const value = isMapped
     ? columnIndexes.map((index) => getColumnName(t, table, index)).join(' + ')
     : t('import.mapping.unmapped');

@@ -33,7 +33,12 @@ export function AddToBinSheet({ part, onClose }) {
       onClose={onClose}
     >
       <BinField bin={bin} onChange={setChosenBin} />
-      <StepperField label={t('stock.quantity')} value={quantity} min={1} onChange={setQuantity} />
+      <StepperField
+        label={t('parts.fields.quantity')}
+        value={quantity}
+        min={1}
+        onChange={setQuantity}
+      />
     </ConfirmSheet>
   );
 }

@@ -62,7 +62,7 @@ export function MoveStockSheet({ partId, entries, onClose }) {
         onChange={setTargetBin}
       />
       <StepperField
-        label={t('stock.quantity')}
+        label={t('parts.fields.quantity')}
         value={quantity}
         min={1}
         max={source.quantity}

@@ -22,7 +22,7 @@ export function PartActions({ part }) {
         {part.datasheetUrl && (
           <ActionTile
             icon="document-outline"
-            label={t('parts.detail.datasheet')}
+            label={t('parts.fields.datasheet')}
             onPress={() => openUrl.mutate(part.datasheetUrl)}
           />
         )}

@@ -38,7 +38,7 @@ export function UsedInSection({ partId }) {
         {projects.length > rowCount && (
           <Button
             variant="text"
-            label={t('projects.usedIn.showMore')}
+            label={t('common.showMore')}
             onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
           />
         )}

@@ -10,7 +10,7 @@ export function CategoryField({ category, onChange }) {
   return (
     <>
       <SelectField
-        label={t('parts.edit.category')}
+        label={t('parts.fields.category')}
         value={category?.name}
         placeholder={t('common.picker.uncategorised')}
         onPress={() => setIsPickerOpen(true)}

@@ -23,7 +23,7 @@ export function IdentityFields({ form }) {
         <FormTextField
           control={control}
           name="partNumber"
-          label={t('parts.edit.partNumber')}
+          label={t('parts.fields.partNumber')}
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="next"
@@ -35,7 +35,7 @@ export function IdentityFields({ form }) {
         <FormTextField
           control={control}
           name="brand"
-          label={t('parts.edit.brand')}
+          label={t('parts.fields.brand')}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"
@@ -64,7 +64,7 @@ export function IdentityFields({ form }) {
       <FormTextField
         control={control}
         name="description"
-        label={t('parts.edit.description')}
+        label={t('parts.fields.description')}
         placeholder={t('parts.edit.descriptionPlaceholder')}
         autoCorrect={false}
         returnKeyType="done"

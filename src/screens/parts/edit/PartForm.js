@@ -80,7 +80,7 @@ export function PartForm({ initialValues }) {
         <FormTextField
           control={control}
           name="datasheetUrl"
-          label={t('parts.edit.datasheet')}
+          label={t('parts.fields.datasheet')}
           placeholder={t('parts.edit.datasheetPlaceholder')}
           inputMode="url"
           autoCapitalize="none"

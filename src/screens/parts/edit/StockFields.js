@@ -36,7 +36,7 @@ export function StockFields({ rows, onChange }) {
         {rows.map(({ bin, quantity }, index) => (
           <View key={bin.id} style={styles.row}>
             <InlineSelect
-              label={t('stock.bin')}
+              label={t('parts.fields.bin')}
               value={bin.name}
               onPress={() => setPickerIndex(index)}
               style={styles.bin}

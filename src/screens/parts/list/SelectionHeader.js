@@ -26,7 +26,7 @@ export function SelectionHeader({ store, filter, isOnTabRoot }) {
     >
       <Button
         variant="text"
-        label={t('parts.selection.selectAll')}
+        label={t('common.selectAll')}
         onPress={() => listPartIds.mutate(filter, { onSuccess: addToSelection })}
       />
     </Header>

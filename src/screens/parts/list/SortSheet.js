@@ -14,7 +14,7 @@ export function SortSheet({ onClose }) {
   return (
     <ChoiceSheet
       title={t('parts.sort.title')}
-      options={SORT_FIELDS.map((field) => ({ value: field, label: t(`parts.sort.${field}`) }))}
+      options={SORT_FIELDS.map((field) => ({ value: field, label: t(`parts.fields.${field}`) }))}
       value={sort.field}
       onChange={(field) => changeSort({ field })}
       onClose={onClose}

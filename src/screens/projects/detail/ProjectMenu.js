@@ -43,7 +43,7 @@ export function ProjectMenu({ project }) {
       onPress: () => navigation.navigate(ROUTES.import, { projectId: project.id }),
     },
     { icon: 'cart-outline', label: t(`${shoppingListKey}.label`), onPress: toggleShoppingList },
-    { icon: 'copy-outline', label: t('projects.duplicate.label'), onPress: duplicateProject },
+    { icon: 'copy-outline', label: t('common.duplicate'), onPress: duplicateProject },
     {
       icon: 'trash-outline',
       label: t('common.delete'),

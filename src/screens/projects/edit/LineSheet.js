@@ -35,7 +35,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
           <FormTextField
             control={control}
             name="description"
-            label={t('projects.line.description')}
+            label={t('parts.fields.description')}
             placeholder={t('projects.line.descriptionPlaceholder')}
             autoFocus={isNew && line.description === ''}
             returnKeyType="next"
@@ -46,7 +46,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
               {...codeProps}
               control={control}
               name="partNumber"
-              label={t('projects.line.partNumber')}
+              label={t('parts.fields.partNumber')}
               placeholder={t('projects.line.optional')}
               autoCapitalize="characters"
               onSubmitEditing={() => setFocus('brand')}
@@ -55,7 +55,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
               {...codeProps}
               control={control}
               name="brand"
-              label={t('projects.line.brand')}
+              label={t('parts.fields.brand')}
               placeholder={t('projects.line.optional')}
               autoCapitalize="words"
               returnKeyType="done"

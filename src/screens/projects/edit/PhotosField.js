@@ -38,7 +38,7 @@ export function PhotosField({ form, photoDrafts }) {
     { icon: 'expand-outline', label: t('photos.view'), onPress: () => setViewerIndex(menuIndex) },
     {
       icon: 'trash-outline',
-      label: t('photos.remove'),
+      label: t('common.remove'),
       isDestructive: true,
       onPress: () => removeItem(menuIndex, t('projects.photos.removed')),
     },

@@ -25,4 +25,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 globalThis.TextDecoder = TextDecoder;
 
 setUpTests();
+// Milliseconds of fake time, enough for the slowest retry in the app.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Time passes only while a test waits for an element or acts as the user. Real timers of the
+// navigator, the lists and React Query would also fire between those steps, outside act().
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});

@@ -8,36 +8,33 @@ import {
 } from '../../../dev/testing/backup';
 import { openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 import { usePreferences } from '../../stores/preferencesStore';
 
-const findButton = (name) => screen.findByRole('button', { name });
+let services;
+let photoPath;
+
+beforeEach(async () => {
+  ({ services, photoPath } = await openWorkshop('B'));
+});
 
 async function createOtherBackup(options) {
   return createBackupBytes((await openWorkshop('A')).services, options);
 }
 
-/** Renders the app on `services`, by default a workshop whose first part is B-555. */
-async function renderWorkshop(services) {
-  const app = await renderApp({ services: services ?? (await openWorkshop('B')).services });
-  const pressButton = async (name) => app.user.press(await findButton(name));
-  return {
-    ...app,
-    pressButton,
-    async openBackupScreen() {
-      await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
-      await pressButton(/Back up and restore/);
-    },
-    async pickFile(content) {
-      app.services.documentPicker.setNextFile('backup.zip', content);
-      await pressButton('Restore');
-    },
-  };
+async function openBackupScreen() {
+  await openTab('Settings');
+  await pressButton(/Back up and restore/);
 }
 
-async function renderBackupScreen(services) {
-  const app = await renderWorkshop(services);
-  await app.openBackupScreen();
-  return app;
+async function pickFile(content) {
+  services.documentPicker.setNextFile('backup.zip', content);
+  await pressButton('Restore');
+}
+
+async function renderBackupScreen() {
+  await renderApp({ services });
+  await openBackupScreen();
 }
 
 /** Holds the backup at its first photo until the returned function is called. */
@@ -52,15 +49,15 @@ function pausePhotoReads({ fileStore }) {
 }
 
 test('Settings says when there is no backup', async () => {
-  const { user } = await renderWorkshop();
+  await renderApp({ services });
 
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
 
   expect(await findButton('No backup yet')).toBeOnTheScreen();
 });
 
 test('a backup is shared, and Settings shows its date', async () => {
-  const { services, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
 
   await pressButton('Back up');
   await screen.findByText('Backup made');
@@ -71,7 +68,7 @@ test('a backup is shared, and Settings shows its date', async () => {
 });
 
 test('a running backup shows progress and keeps the screen awake', async () => {
-  const { services, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   const resume = pausePhotoReads(services);
 
   await pressButton('Back up');
@@ -84,7 +81,7 @@ test('a running backup shows progress and keeps the screen awake', async () => {
 });
 
 test('a canceled backup shares nothing and records no date', async () => {
-  const { services, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   const resume = pausePhotoReads(services);
   await pressButton('Back up');
 
@@ -97,7 +94,7 @@ test('a canceled backup shares nothing and records no date', async () => {
 });
 
 test('leaving during a backup asks first', async () => {
-  const { services, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   pausePhotoReads(services);
   await pressButton('Back up');
   await screen.findByRole('progressbar');
@@ -108,7 +105,7 @@ test('leaving during a backup asks first', async () => {
 });
 
 test('a backup on a full disk names the cause', async () => {
-  const { services, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   services.fileStore.setDiskFull(true);
 
   await pressButton('Back up');
@@ -118,9 +115,8 @@ test('a backup on a full disk names the cause', async () => {
 });
 
 test('a backup says how many photos were missing', async () => {
-  const { services, photoPath } = await openWorkshop('B');
   await services.fileStore.deleteFile(photoPath);
-  const { pressButton } = await renderBackupScreen(services);
+  await renderBackupScreen();
 
   await pressButton('Back up');
 
@@ -128,7 +124,7 @@ test('a backup says how many photos were missing', async () => {
 });
 
 test('a file that is not a backup is refused with the reason', async () => {
-  const { pickFile } = await renderBackupScreen();
+  await renderBackupScreen();
 
   await pickFile('MPN,Qty');
 
@@ -136,7 +132,7 @@ test('a file that is not a backup is refused with the reason', async () => {
 });
 
 test('the review compares the phone with the backup and warns of the loss', async () => {
-  const { pickFile } = await renderBackupScreen();
+  await renderBackupScreen();
 
   await pickFile(await createBackupBytes(await openTestServices()));
 
@@ -145,7 +141,7 @@ test('the review compares the phone with the backup and warns of the loss', asyn
 });
 
 test('canceling the review changes nothing', async () => {
-  const { services, pickFile, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   const expectedDump = await dumpInstall(services);
   await pickFile(await createOtherBackup());
   await findButton('Replace all');
@@ -157,7 +153,7 @@ test('canceling the review changes nothing', async () => {
 });
 
 test('backing up first returns to the review', async () => {
-  const { pickFile, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   await pickFile(await createOtherBackup());
 
   await pressButton('Back up this phone first');
@@ -167,8 +163,8 @@ test('backing up first returns to the review', async () => {
 });
 
 test('after a restore the parts list shows the restored parts only, unfiltered', async () => {
-  const { openBackupScreen, pickFile, pressButton, user } = await renderWorkshop();
-  await user.press(await screen.findByRole('radio', { name: /B timers/ }));
+  await renderApp({ services });
+  await pressRadio(/B timers/);
   await openBackupScreen();
   await pickFile(await createOtherBackup());
 
@@ -179,7 +175,8 @@ test('after a restore the parts list shows the restored parts only, unfiltered',
 });
 
 test("a restore applies the backup's preferences", async () => {
-  const { pickFile, pressButton } = await renderBackupScreen(await openTestServices());
+  services = await openTestServices();
+  await renderBackupScreen();
   await pickFile(await createOtherBackup({ preferences: { appearance: 'dark' } }));
   await screen.findByLabelText('Parts: 0 now, 2 in the backup');
 
@@ -190,7 +187,7 @@ test("a restore applies the backup's preferences", async () => {
 });
 
 test('a restore that fails says so and can be tried again', async () => {
-  const { services, pickFile, pressButton } = await renderBackupScreen();
+  await renderBackupScreen();
   await pickFile(await createOtherBackup());
   await findButton('Replace all');
   services.sqlite.failAtWrite(5);
@@ -203,7 +200,7 @@ test('a restore that fails says so and can be tried again', async () => {
 });
 
 test('preferences that a restore could not store are applied at the next start', async () => {
-  const services = await openTestServices();
+  services = await openTestServices();
   await restoreBytes(services, await createOtherBackup({ preferences: { appearance: 'dark' } }), {
     savePreferences: () => Promise.reject(new Error('disk is full')),
   });

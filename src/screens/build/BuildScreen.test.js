@@ -1,15 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
 import { saveProject } from '../../database/projectRepository';
 
 let services;
-let user;
 let partId;
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
 const findPick = (name) => screen.findByRole('checkbox', { name });
 const getStock = () => getStockByBinName(services.database, partId);
 
@@ -18,8 +16,8 @@ async function startBuild({ requiredQty = 3, steps = [] } = {}) {
   services = await openTestServices();
   partId = await createPart(services.database, { stock: { A1: 5, B2: 3 } });
   await saveProject(services.database, { title: 'Lamp', steps, lines: [{ partId, requiredQty }] });
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Projects' }));
+  await renderApp({ services });
+  await openTab('Projects');
   await pressButton(/Lamp/);
   await pressButton('Build');
   await screen.findByText('How many to build', { includeHiddenElements: true });
@@ -48,7 +46,7 @@ test('building two draws on two bins', async () => {
 
 test('a pick whose quantity changes loses its tick', async () => {
   await startBuild();
-  await user.press(await findPick('3 × R-100 from A1'));
+  await userEvent.press(await findPick('3 × R-100 from A1'));
 
   await pressButton('Increase How many to build');
 
@@ -77,7 +75,7 @@ test('the screen stays awake only until the build is left', async () => {
 
 test('leaving with a tick asks first', async () => {
   await startBuild();
-  await user.press(await findPick('3 × R-100 from A1'));
+  await userEvent.press(await findPick('3 × R-100 from A1'));
 
   await pressButton('Close');
 

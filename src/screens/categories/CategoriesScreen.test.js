@@ -2,22 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+import { findButton, openTab, pasteText, pressButton } from '../../../dev/testing/screenActions';
 
 beforeEach(async () => {
   const services = await openTestServices();
   await createPart(services.database, { partNumber: 'NE555P', category: 'ICs' });
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await renderApp({ services });
+  await openTab('Settings');
   await pressButton(/^Categories/);
 });
 
 test('a duplicate name is rejected', async () => {
   await pressButton('New category');
-  await user.paste(await screen.findByLabelText('Name'), 'ics');
+  await pasteText('Name', 'ics');
 
   await pressButton('Save');
 
@@ -27,7 +24,7 @@ test('a duplicate name is rejected', async () => {
 test("a new category's icon follows its name", async () => {
   await pressButton('New category');
 
-  await user.paste(await screen.findByLabelText('Name'), 'Resistors');
+  await pasteText('Name', 'Resistors');
 
   expect(screen.getByRole('radio', { name: 'Resistor' })).toBeChecked();
 });
@@ -35,7 +32,7 @@ test("a new category's icon follows its name", async () => {
 test('tapping a category shows its parts', async () => {
   await pressButton(/^ICs/);
 
-  expect(await screen.findByRole('button', { name: /^NE555P/ })).toBeOnTheScreen();
+  expect(await findButton(/^NE555P/)).toBeOnTheScreen();
 });
 
 test('deleting a category says what happens to its parts', async () => {

@@ -1,27 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../dev/testing/createTestServices';
 import { importCsv, listImportedParts } from '../../../dev/testing/importCsv';
+import { openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { openDatabase } from '../../database/openDatabase';
-
-const findButton = (name) => screen.findByRole('button', { name });
+import {
+  findButton,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../../dev/testing/screenActions';
 
 /** Opens the Import screen and picks a file, after importing `previousContent` if given. */
 async function pickFile(content, { previousContent } = {}) {
-  const services = createTestServices();
-  const database = await openDatabase(services);
-  const { user } = await renderApp({ services });
-  const pressButton = async (name) => user.press(await findButton(name));
+  const services = await openTestServices();
+  await renderApp({ services });
   await pressButton(/Import CSV/);
-  if (previousContent) await importCsv({ ...services, database }, previousContent);
+  if (previousContent) await importCsv(services, previousContent);
   services.documentPicker.setNextFile('order.csv', content);
   await pressButton('Choose file');
-  return { services, user, pressButton, listParts: () => listImportedParts(database) };
+  return { services, listParts: () => listImportedParts(services.database) };
 }
 
 test('a double tap on Import adds stock once', async () => {
-  const { pressButton, listParts } = await pickFile('MPN,Qty\nR-100,5');
+  const { listParts } = await pickFile('MPN,Qty\nR-100,5');
   await pressButton('Preview 1 row');
   const importButton = await findButton('Import 1 row');
 
@@ -39,9 +40,7 @@ test('a refused file names the cause', async () => {
 });
 
 test('a file that is not UTF-8 can be read as Windows-1252', async () => {
-  const { pressButton } = await pickFile(
-    new Uint8Array([78, 97, 109, 101, 10, 214, 115, 101, 110]),
-  );
+  await pickFile(new Uint8Array([78, 97, 109, 101, 10, 214, 115, 101, 110]));
 
   await pressButton('Read as Windows-1252');
 
@@ -49,20 +48,20 @@ test('a file that is not UTF-8 can be read as Windows-1252', async () => {
 });
 
 test('a file with no recognizable header is mapped by hand', async () => {
-  const { user, pressButton } = await pickFile('Nimi,Määrä\nRuuvi,4');
+  await pickFile('Nimi,Määrä\nRuuvi,4');
 
   await pressButton('Header row: Choose the header row');
-  await user.press(await screen.findByRole('radio', { name: /Row 1/ }));
+  await pressRadio(/Row 1/);
   await pressButton('Quantity: Not in this file');
-  await user.press(await screen.findByRole('radio', { name: /Määrä/ }));
+  await pressRadio(/Määrä/);
 
   expect(await findButton('Quantity: Määrä')).toBeOnTheScreen();
 });
 
 test('the answer to the number format question decides the quantity', async () => {
-  const { user, pressButton, listParts } = await pickFile('MPN,Qty\nR-100,1.000');
+  const { listParts } = await pickFile('MPN,Qty\nR-100,1.000');
 
-  await user.press(await screen.findByRole('radio', { name: /1000 pieces/ }));
+  await pressRadio(/1000 pieces/);
   await pressButton('Preview 1 row');
   await pressButton('Import 1 row');
 
@@ -72,17 +71,17 @@ test('the answer to the number format question decides the quantity', async () =
 
 test('accepted possible matches add to the existing parts', async () => {
   const previousContent = 'Brand,MPN\nAcme,R-100';
-  const { user, pressButton } = await pickFile('MPN,Qty\nR-100,5', { previousContent });
+  await pickFile('MPN,Qty\nR-100,5', { previousContent });
   await pressButton('Preview 1 row');
 
-  await user.press(await screen.findByRole('checkbox', { name: /Accept 1 possible match/ }));
+  await pressCheckbox(/Accept 1 possible match/);
 
   expect(await screen.findByText('Adds to Acme R-100')).toBeOnTheScreen();
 });
 
 test('a file that was imported before says so', async () => {
   const content = 'MPN,Qty\nR-100,5';
-  const { pressButton } = await pickFile(content, { previousContent: content });
+  await pickFile(content, { previousContent: content });
 
   await pressButton('Preview 1 row');
 
@@ -90,7 +89,7 @@ test('a file that was imported before says so', async () => {
 });
 
 test('a failed import says that nothing was imported', async () => {
-  const { services, pressButton, listParts } = await pickFile('MPN,Qty\nR-100,5');
+  const { services, listParts } = await pickFile('MPN,Qty\nR-100,5');
   await pressButton('Preview 1 row');
   services.sqlite.failAtWrite(5);
 
@@ -101,7 +100,7 @@ test('a failed import says that nothing was imported', async () => {
 });
 
 test('leaving midway asks first', async () => {
-  const { pressButton } = await pickFile('MPN,Qty\nR-100,5');
+  await pickFile('MPN,Qty\nR-100,5');
   await screen.findByText('Check the columns');
 
   await pressButton('Close');

@@ -1,21 +1,24 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createFakeLocale } from '../../../dev/testing/fakeLocale';
+import { openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  findButton,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../../dev/testing/screenActions';
 import { ensureBins } from '../../database/binRepository';
-import { openDatabase } from '../../database/openDatabase';
 
 let services;
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 
 async function openBins({ names = ['A1', 'A2', 'B1'], languageTag = 'en-GB' } = {}) {
-  services = createTestServices({ locale: createFakeLocale(languageTag) });
-  await ensureBins(await openDatabase(services), names);
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  services = await openTestServices({ locale: createFakeLocale(languageTag) });
+  await ensureBins(services.database, names);
+  await renderApp({ services });
+  await openTab('Settings');
   await pressButton(/^Bins/);
 }
 
@@ -41,8 +44,8 @@ test('the chosen bins are printed in the order of their names', async () => {
   await openLabels();
   await pressButton('Select none');
 
-  await user.press(await screen.findByRole('checkbox', { name: /^B1/ }));
-  await user.press(screen.getByRole('checkbox', { name: /^A1/ }));
+  await pressCheckbox(/^B1/);
+  await pressCheckbox(/^A1/);
 
   expect((await printSheet()).names).toEqual(['A1', 'B1']);
 });
@@ -50,7 +53,7 @@ test('the chosen bins are printed in the order of their names', async () => {
 test('Select all takes only the bins that a search found', async () => {
   await openLabels();
   await pressButton('Select none');
-  await user.type(await screen.findByLabelText('Search bins'), 'a');
+  await userEvent.type(await screen.findByLabelText('Search bins'), 'a');
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
 
   await pressButton('Select all');
@@ -72,7 +75,7 @@ test('nothing can be printed while no bin is chosen', async () => {
 
   await pressButton('Select none');
 
-  expect(await screen.findByRole('button', { name: 'Choose bins to print' })).toBeDisabled();
+  expect(await findButton('Choose bins to print')).toBeDisabled();
 });
 
 test.each([
@@ -87,7 +90,7 @@ test.each([
 test('the chosen paper is the one printed on', async () => {
   await openLabels();
 
-  await user.press(await screen.findByRole('radio', { name: 'Letter' }));
+  await pressRadio('Letter');
 
   expect((await printSheet()).width).toBe(612);
 });

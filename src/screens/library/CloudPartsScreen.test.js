@@ -1,19 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 
 let fakeApi;
 let services;
 let cloudId;
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 
 async function openCloudParts() {
-  ({ user } = await renderApp({ services }));
+  await renderApp({ services });
   await pressButton(/^From cloud/);
 }
 
@@ -34,7 +32,7 @@ test('a cloud part is saved with its photo and no stock', async () => {
 
   await pressButton('Save');
 
-  await screen.findByRole('button', { name: 'View photo' });
+  await findButton('View photo');
   expect(
     await services.database.getAll('SELECT brand, total_quantity, source_cloud_id FROM part'),
   ).toEqual([{ brand: 'TI', total_quantity: 0, source_cloud_id: cloudId }]);
@@ -42,7 +40,7 @@ test('a cloud part is saved with its photo and no stock', async () => {
 
 test('a part that the inventory holds is marked', async () => {
   await createPart(services.database, { brand: 'TI', partNumber: 'NE555P' });
-  ({ user } = await renderApp({ services }));
+  await renderApp({ services });
 
   await pressButton(/^Add a part/);
   await pressButton(/^From cloud/);
@@ -53,7 +51,7 @@ test('a part that the inventory holds is marked', async () => {
 test('a search with no match says so', async () => {
   await openCloudParts();
 
-  fireEvent.changeText(await screen.findByLabelText('Search shared parts'), 'lm386');
+  await fillField('Search shared parts', 'lm386');
 
   expect(await screen.findByText('No shared parts match')).toBeOnTheScreen();
 });
@@ -62,7 +60,7 @@ test('a part can be reported', async () => {
   await openCloudParts();
   await pressButton('More for NE555P');
   await pressButton(/^Report this part/);
-  await user.press(await screen.findByRole('radio', { name: 'Something else' }));
+  await pressRadio('Something else');
 
   await pressButton('Send report');
 

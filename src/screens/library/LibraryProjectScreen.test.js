@@ -4,19 +4,16 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 import { downloadProject } from '../../services/downloadProject';
 
 let fakeApi;
 let services;
 let cloudId;
-let user;
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
 
 async function openLibrary() {
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Library' }));
+  await renderApp({ services });
+  await openTab('Library');
   await findButton(/^Binary clock/);
 }
 
@@ -35,7 +32,7 @@ async function fillReport() {
   await openProject();
   await pressButton('More');
   await pressButton(/^Report this project/);
-  await user.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+  await pressRadio('Spam or advertising');
   fireEvent.changeText(screen.getByLabelText('Details (optional)'), 'Links to a shop');
 }
 
@@ -166,12 +163,12 @@ test("hiding an author takes the author's projects out of the list", async () =>
 
 test('a hidden author can be shown again in Settings', async () => {
   await hideAuthor();
-  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton(/^Hidden authors/);
 
   await pressButton('Unhide the author of Binary clock');
 
   await pressButton('Back');
-  await user.press(await screen.findByRole('tab', { name: 'Library' }));
+  await openTab('Library');
   expect(await findButton(/^Binary clock/)).toBeOnTheScreen();
 });

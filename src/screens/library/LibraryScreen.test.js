@@ -11,12 +11,11 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
 
 let fakeApi;
 let services;
-let user;
 
-const findButton = (name) => screen.findByRole('button', { name });
 const typeSearch = (text) =>
   fireEvent.changeText(screen.getByLabelText('Search projects or parts'), text);
 
@@ -26,8 +25,8 @@ function setOnline(isOnline) {
 }
 
 async function openLibrary() {
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Library' }));
+  await renderApp({ services });
+  await openTab('Library');
 }
 
 async function cachePageAndCloseApp() {
@@ -116,7 +115,7 @@ test('a failed second page keeps the first and can be tried again', async () => 
   fakeApi.failRequest({ query: { page: 2 } });
   await openLibrary();
 
-  await user.press(await findButton('Try again'));
+  await pressButton('Try again');
 
   expect(await screen.findByText("That's everything")).toBeOnTheScreen();
 });
@@ -189,7 +188,7 @@ test('a malformed response with nothing cached shows an error that can be retrie
   fakeApi.corruptResponse({});
   await openLibrary();
 
-  await user.press(await findButton('Try again'));
+  await pressButton('Try again');
 
   expect(await findButton(/^Binary clock/)).toBeOnTheScreen();
 });
@@ -208,8 +207,8 @@ test('parts open while a library request never answers', async () => {
   fakeApi.holdRequest({});
   await openLibrary();
 
-  await user.press(screen.getByRole('tab', { name: 'Parts' }));
-  await user.press(await findButton(/^NE555P/));
+  await openTab('Parts');
+  await pressButton(/^NE555P/);
 
   expect(await screen.findByLabelText('Quantity in A1')).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, findButton, pressButton } from '../../../dev/testing/screenActions';
 
 let services;
 let partId;
-let user;
 
-const findButton = (name) => screen.findByRole('button', { name });
 const expectStock = (expectedStock) =>
   waitFor(async () =>
     expect(await getStockByBinName(services.database, partId)).toEqual(expectedStock),
@@ -20,8 +19,8 @@ beforeEach(async () => {
     datasheetUrl: 'https://example.com/ne555.pdf',
     stock: { A1: 5, B2: 3 },
   });
-  ({ user } = await renderApp({ services }));
-  await user.press(await findButton(/^NE555P/));
+  await renderApp({ services });
+  await pressButton(/^NE555P/);
 });
 
 test('rapid stepper taps are all saved', async () => {
@@ -34,14 +33,14 @@ test('rapid stepper taps are all saved', async () => {
 });
 
 test('a typed quantity is saved', async () => {
-  fireEvent.changeText(await screen.findByLabelText('Quantity in A1'), '120');
+  await fillField('Quantity in A1', '120');
 
   await screen.findByText('Added 115 to A1');
   await expectStock({ A1: 120, B2: 3 });
 });
 
 test('a typed quantity past the limit is refused with the range', async () => {
-  fireEvent.changeText(await screen.findByLabelText('Quantity in A1'), '1000000');
+  await fillField('Quantity in A1', '1000000');
 
   await screen.findByText('Use a whole number from 0 to 999,999');
   await expectStock({ A1: 5, B2: 3 });
@@ -51,41 +50,41 @@ test('a failed save says so and shows the saved quantity again', async () => {
   const increaseButton = await findButton('Increase Quantity in A1');
   services.sqlite.failAtWrite(1);
 
-  await user.press(increaseButton);
+  await userEvent.press(increaseButton);
 
   await screen.findByText(/storage is full/);
   await waitFor(() => expect(screen.getByLabelText('Quantity in A1')).toHaveDisplayValue('5'));
 });
 
 test('Undo on the snackbar reverses a stock change', async () => {
-  await user.press(await findButton('Decrease Quantity in B2'));
+  await pressButton('Decrease Quantity in B2');
 
-  await user.press(await findButton('Undo'));
+  await pressButton('Undo');
 
   await screen.findByText('Undone');
   await expectStock({ A1: 5, B2: 3 });
 });
 
 test('Move stock moves it to the chosen bin', async () => {
-  await user.press(await findButton('Move stock'));
-  await user.press(await findButton('To: Choose a bin'));
-  await user.press(await findButton(/^B2/));
+  await pressButton('Move stock');
+  await pressButton('To: Choose a bin');
+  await pressButton(/^B2/);
 
-  await user.press(await findButton('Move 5'));
+  await pressButton('Move 5');
 
   await expectStock({ B2: 8 });
 });
 
 test('Datasheet opens in the browser', async () => {
-  await user.press(await findButton('Datasheet'));
+  await pressButton('Datasheet');
 
   expect(services.browser.openedUrls).toEqual(['https://example.com/ne555.pdf']);
 });
 
 test('Duplicate starts a new part with the same details', async () => {
-  await user.press(await findButton('More'));
+  await pressButton('More');
 
-  await user.press(await findButton('Duplicate'));
+  await pressButton('Duplicate');
 
   expect(await screen.findByLabelText('Part number')).toHaveDisplayValue('NE555P');
 });

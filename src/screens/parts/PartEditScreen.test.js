@@ -2,13 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, pasteText, pressButton } from '../../../dev/testing/screenActions';
 
 let services;
-let user;
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
-const pasteText = async (label, text) => user.paste(await screen.findByLabelText(label), text);
 
 beforeEach(async () => {
   services = await openTestServices();
@@ -17,7 +13,7 @@ beforeEach(async () => {
     partNumber: 'NE555P',
     stock: { A1: 5 },
   });
-  ({ user } = await renderApp({ services }));
+  await renderApp({ services });
   await pressButton('Add a part');
   await pressButton(/^Manual/);
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   createPart,
@@ -7,6 +7,7 @@ import {
   openTestServices,
 } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 
 let services;
 let timerPartId;
@@ -21,7 +22,6 @@ beforeEach(async () => {
   await createPart(services.database, { partNumber: 'BC547B', stock: { A1: 1 } });
 });
 
-const findButton = (name) => screen.findByRole('button', { name });
 const expectNoButton = (name) =>
   waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
 
@@ -32,54 +32,54 @@ test('a row shows the total of all its bins', async () => {
 });
 
 test('a search without matches offers to show all parts', async () => {
-  const { user } = await renderApp({ services });
-  await user.type(await screen.findByLabelText(/Search parts/), 'zz');
+  await renderApp({ services });
+  await userEvent.type(await screen.findByLabelText(/Search parts/), 'zz');
 
-  await user.press(await findButton('Show all parts'));
+  await pressButton('Show all parts');
 
   expect(await findButton(/^BC547B/)).toBeOnTheScreen();
 });
 
 test('a category chip hides the other parts', async () => {
-  const { user } = await renderApp({ services });
+  await renderApp({ services });
 
-  await user.press(await screen.findByRole('radio', { name: 'ICs 1' }));
+  await pressRadio('ICs 1');
 
   await expectNoButton(/^BC547B/);
 });
 
 test('deleting all selected parts shows the empty state', async () => {
-  const { user } = await renderApp({ services });
-  await user.longPress(await findButton(/^NE555P/));
-  await user.press(await findButton('Select all'));
+  await renderApp({ services });
+  await userEvent.longPress(await findButton(/^NE555P/));
+  await pressButton('Select all');
   await screen.findByText('2 selected');
-  await user.press(await findButton('Delete'));
+  await pressButton('Delete');
   await screen.findByText('Delete 2 parts?');
 
-  await user.press(await findButton('Delete'));
+  await pressButton('Delete');
 
   expect(await screen.findByText('No parts yet')).toBeOnTheScreen();
 });
 
 test('Move to bin gathers the stock of the selected parts', async () => {
   await getBinId(services.database, 'C3');
-  const { user } = await renderApp({ services });
-  await user.longPress(await findButton(/^NE555P/));
-  await user.press(await findButton('Move to bin'));
+  await renderApp({ services });
+  await userEvent.longPress(await findButton(/^NE555P/));
+  await pressButton('Move to bin');
 
-  await user.press(await findButton(/^C3/));
+  await pressButton(/^C3/);
 
   await screen.findByText('Moved 1 part to C3');
   expect(await getStockByBinName(services.database, timerPartId)).toEqual({ C3: 8 });
 });
 
 test('Set category can create the category', async () => {
-  const { user } = await renderApp({ services });
-  await user.longPress(await findButton(/^BC547B/));
-  await user.press(await findButton('Set category'));
-  await user.type(await screen.findByLabelText('Search or name a new category'), 'NPN');
+  await renderApp({ services });
+  await userEvent.longPress(await findButton(/^BC547B/));
+  await pressButton('Set category');
+  await userEvent.type(await screen.findByLabelText('Search or name a new category'), 'NPN');
 
-  await user.press(await findButton('New category “NPN”'));
+  await pressButton('New category “NPN”');
 
   expect(await findButton(/^BC547B, NPN/)).toBeOnTheScreen();
 });

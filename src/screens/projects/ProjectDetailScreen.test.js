@@ -1,19 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
-import { renderProjectsTab } from '../../../dev/testing/projects';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 import { saveProject } from '../../database/projectRepository';
 
 let services;
 let partId;
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openProject(fields) {
   await saveProject(services.database, { title: 'Synth', ...fields });
-  user = await renderProjectsTab(services);
+  await renderApp({ services });
+  await openTab('Projects');
   await pressButton(/Synth/);
 }
 
@@ -47,9 +45,7 @@ test('a line opens its part, which lists the project under Used in', async () =>
 
   await pressButton(/Have 8, need 10/);
 
-  expect(await screen.findByRole('button', { name: /Needs 10/ })).toHaveTextContent(
-    /Synth.*Short 2/,
-  );
+  expect(await findButton(/Needs 10/)).toHaveTextContent(/Synth.*Short 2/);
 });
 
 test('a free-text line that matches a part is linked from the banner', async () => {
@@ -57,7 +53,7 @@ test('a free-text line that matches a part is linked from the banner', async () 
 
   await pressButton('Link it');
 
-  await expectText('Have 8, need 2 · in B2');
+  expect(await screen.findByText('Have 8, need 2 · in B2')).toBeOnTheScreen();
 });
 
 test('a possible match is confirmed on its line', async () => {
@@ -66,7 +62,7 @@ test('a possible match is confirmed on its line', async () => {
   await pressButton(/Possible match/);
   await pressButton(/Link to NE555P/);
 
-  await expectText('Have 8, need 2 · in B2');
+  expect(await screen.findByText('Have 8, need 2 · in B2')).toBeOnTheScreen();
 });
 
 test('a free-text line is linked to a chosen part', async () => {
@@ -76,15 +72,15 @@ test('a free-text line is linked to a chosen part', async () => {
   await pressButton(/Choose a part to link/);
   await pressButton(/^NE555P/);
 
-  await expectText('Have 8, need 2 · in B2');
+  expect(await screen.findByText('Have 8, need 2 · in B2')).toBeOnTheScreen();
 });
 
 test('the Steps segment shows the steps', async () => {
   await openProject({ steps: [{ text: 'Solder the resistors' }] });
 
-  await user.press(await screen.findByRole('radio', { name: 'Steps 1' }));
+  await pressRadio('Steps 1');
 
-  await expectText('Solder the resistors');
+  expect(await screen.findByText('Solder the resistors')).toBeOnTheScreen();
 });
 
 test('a photo opens in the viewer', async () => {
@@ -93,7 +89,7 @@ test('a photo opens in the viewer', async () => {
   await pressButton('View photo 1 of 2');
   await pressButton('Next photo');
 
-  await expectText('2 / 2');
+  expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
 });
 
 test('a short project that is left off the shopping list says so', async () => {
@@ -102,7 +98,7 @@ test('a short project that is left off the shopping list says so', async () => {
   await pressButton('More');
   await pressButton(/Leave off the shopping list/);
 
-  await expectText('This project is left off your shopping list.');
+  expect(await screen.findByText('This project is left off your shopping list.')).toBeOnTheScreen();
 });
 
 test('Duplicate opens the copy', async () => {
@@ -111,7 +107,7 @@ test('Duplicate opens the copy', async () => {
   await pressButton('More');
   await pressButton(/Duplicate/);
 
-  await expectText('Copy of Synth');
+  expect(await screen.findByText('Copy of Synth')).toBeOnTheScreen();
 });
 
 test('Delete names what is lost', async () => {
@@ -124,7 +120,7 @@ test('Delete names what is lost', async () => {
   await pressButton('More');
   await pressButton(/Delete/);
 
-  await expectText('1 photo · 2 steps · Its list of 1 part');
+  expect(await screen.findByText('1 photo · 2 steps · Its list of 1 part')).toBeOnTheScreen();
 });
 
 test('deleting the only project returns to the empty list', async () => {
@@ -134,7 +130,7 @@ test('deleting the only project returns to the empty list', async () => {
   await pressButton(/Delete/);
   await pressButton('Delete');
 
-  await expectText('No projects yet');
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });
 
 test('a free-text line is counted in without a visit to the retailer', async () => {
@@ -144,5 +140,5 @@ test('a free-text line is counted in without a visit to the retailer', async () 
   await pressButton(/Add to stock/);
   await pressButton('Add 2');
 
-  await expectText('Have 2, need 2 · in Unsorted');
+  expect(await screen.findByText('Have 2, need 2 · in Unsorted')).toBeOnTheScreen();
 });

@@ -1,22 +1,24 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
-import { renderProjectsTab } from '../../../dev/testing/projects';
+import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  findButton,
+  openTab,
+  pasteText,
+  pressButton,
+  pressRadio,
+} from '../../../dev/testing/screenActions';
 import { getProject, saveProject } from '../../database/projectRepository';
 
 let services;
 let projectId;
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-const showSegment = async (name) => user.press(await screen.findByRole('radio', { name }));
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function editProject(fields) {
   projectId = await saveProject(services.database, { title: 'Synth', ...fields });
-  user = await renderProjectsTab(services);
+  await renderApp({ services });
+  await openTab('Projects');
   await pressButton(/Synth/);
   await pressButton('Edit');
   await screen.findByLabelText('Title');
@@ -24,7 +26,7 @@ async function editProject(fields) {
 
 async function saveForm() {
   await pressButton('Save');
-  await screen.findByRole('button', { name: 'Edit' });
+  await findButton('Edit');
   return getProject(services.database, projectId);
 }
 
@@ -40,44 +42,45 @@ beforeEach(async () => {
 });
 
 test('saving from another segment without a title shows the error at the title', async () => {
-  user = await renderProjectsTab(services);
+  await renderApp({ services });
+  await openTab('Projects');
   await screen.findByText('No projects yet');
   await pressButton('New project');
-  await showSegment('Steps 0');
+  await pressRadio('Steps 0');
 
   await pressButton('Save');
 
-  await expectText('Enter a title');
+  expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
 });
 
 test('the same part added twice with 3 against a stock of 5 is "Short 1"', async () => {
   await createPart(services.database, { stock: { A1: 5 } });
   await editProject({});
-  await showSegment('Parts 0');
+  await pressRadio('Parts 0');
 
   await addResistorLine('3');
   await addResistorLine('3');
   await saveForm();
 
-  await expectText('Have 5, need 6 · in A1');
+  expect(await screen.findByText('Have 5, need 6 · in A1')).toBeOnTheScreen();
   expect(screen.getAllByText('Short 1')).toHaveLength(2);
 });
 
 test('a free-text line needs a part number or a description', async () => {
   await editProject({});
-  await showSegment('Parts 0');
+  await pressRadio('Parts 0');
   await pressButton(/Type a part/);
 
   await pressButton('Add');
 
-  await expectText('Enter a part number or a description');
+  expect(await screen.findByText('Enter a part number or a description')).toBeOnTheScreen();
 });
 
 test('Undo puts a removed line back at its position', async () => {
   await editProject({
     lines: ['Knob', 'Speaker', 'Case'].map((description) => ({ description, requiredQty: 1 })),
   });
-  await showSegment('Parts 3');
+  await pressRadio('Parts 3');
   await pressButton('Remove Speaker');
 
   await pressButton('Undo');
@@ -88,7 +91,7 @@ test('Undo puts a removed line back at its position', async () => {
 
 test('a step is moved up without dragging', async () => {
   await editProject({ steps: [{ text: 'Flash' }, { text: 'Solder' }] });
-  await showSegment('Steps 2');
+  await pressRadio('Steps 2');
 
   await pressButton('Move or delete step 2');
   await pressButton(/Move up/);
@@ -99,21 +102,21 @@ test('a step is moved up without dragging', async () => {
 
 test('dismissing the step sheet keeps the typed text', async () => {
   await editProject({});
-  await showSegment('Steps 0');
+  await pressRadio('Steps 0');
   await pressButton('Add step');
-  await user.paste(await screen.findByLabelText('What to do'), 'Solder');
+  await pasteText('What to do', 'Solder');
 
   await pressButton('Close');
 
-  expect(await screen.findByRole('button', { name: 'Step 1: Solder' })).toBeOnTheScreen();
+  expect(await findButton('Step 1: Solder')).toBeOnTheScreen();
 });
 
 test('at 100 steps the limit takes the place of Add step', async () => {
   await editProject({ steps: Array.from({ length: 100 }, () => ({ text: 'Sew' })) });
 
-  await showSegment('Steps 100');
+  await pressRadio('Steps 100');
 
-  await expectText('A project holds up to 100 steps');
+  expect(await screen.findByText('A project holds up to 100 steps')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add step' })).toBeNull();
 });
 
@@ -132,7 +135,7 @@ test('no more than 10 photos are added', async () => {
 
   await pressButton('Library');
 
-  await expectText(/^A project holds up to 10 photos/);
+  expect(await screen.findByText(/^A project holds up to 10 photos/)).toBeOnTheScreen();
   expect((await saveForm()).photoPaths).toHaveLength(10);
 });
 
@@ -155,6 +158,6 @@ test('a failed save says so and keeps what was typed', async () => {
 
   await pressButton('Save');
 
-  await expectText(/nothing was changed|storage is full/);
+  expect(await screen.findByText(/nothing was changed|storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Drum machine');
 });

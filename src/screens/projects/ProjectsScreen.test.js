@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
-import { renderProjectsTab } from '../../../dev/testing/projects';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pasteText, pressButton } from '../../../dev/testing/screenActions';
 import { saveProject } from '../../database/projectRepository';
 
 async function renderTwoProjects() {
@@ -13,11 +14,13 @@ async function renderTwoProjects() {
     steps: [{ text: 'Solder' }],
     lines: [{ partId, requiredQty: 10 }],
   });
-  return renderProjectsTab(services);
+  await renderApp({ services });
+  await openTab('Projects');
 }
 
 test('a fresh install has no projects', async () => {
-  await renderProjectsTab(await openTestServices());
+  await renderApp();
+  await openTab('Projects');
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });
@@ -25,9 +28,7 @@ test('a fresh install has no projects', async () => {
 test('a card shows its counts and readiness', async () => {
   await renderTwoProjects();
 
-  expect(await screen.findByRole('button', { name: /Synth/ })).toHaveTextContent(
-    /1 step · 1 part.*Short 2/,
-  );
+  expect(await findButton(/Synth/)).toHaveTextContent(/1 step · 1 part.*Short 2/);
   expect(screen.getByRole('button', { name: /Lamp/ })).toHaveTextContent(/Ready/);
 });
 
@@ -38,10 +39,10 @@ test('the header counts the ready projects', async () => {
 });
 
 test('a search with no match offers all projects again', async () => {
-  const user = await renderTwoProjects();
-  await user.paste(await screen.findByLabelText('Search projects'), 'robot');
+  await renderTwoProjects();
+  await pasteText('Search projects', 'robot');
 
-  await user.press(await screen.findByRole('button', { name: 'Show all projects' }));
+  await pressButton('Show all projects');
 
   expect(await screen.findByText('Synth')).toBeOnTheScreen();
 });

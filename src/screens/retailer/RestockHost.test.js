@@ -3,48 +3,51 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeLocale } from '../../../dev/testing/fakeLocale';
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 
-/** Starts the app with 8 of a part whose minimum is 10. */
-async function startApp(overrides) {
-  const services = await openTestServices(overrides);
-  const fields = { minimumQuantity: 10, stock: { A1: 3, B2: 5 } };
-  const partId = await createPart(services.database, fields);
-  const { user } = await renderApp({ services });
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+let services;
+let partId;
 
-  async function findAtRetailer() {
-    await pressButton(/R-100/);
-    await pressButton('Find at retailer');
-  }
+beforeEach(async () => {
+  services = await openTestServices();
+  partId = await createPart(services.database, { minimumQuantity: 10, stock: { A1: 3, B2: 5 } });
+});
 
-  const getStock = () => getStockByBinName(services.database, partId);
-  return { ...services, user, pressButton, findAtRetailer, getStock };
+const getStock = () => getStockByBinName(services.database, partId);
+
+async function findAtRetailer() {
+  await pressButton(/R-100/);
+  await pressButton('Find at retailer');
 }
 
 test("the search opens in the store of the phone's country", async () => {
-  const { browser, findAtRetailer } = await startApp({ locale: createFakeLocale('en-GB') });
+  await renderApp({ services: { ...services, locale: createFakeLocale('en-GB') } });
 
   await findAtRetailer();
 
-  expect(browser.openedUrls).toEqual(['https://www.amazon.co.uk/s?k=R-100&tag=tinkertray-test-20']);
+  expect(services.browser.openedUrls).toEqual([
+    'https://www.amazon.co.uk/s?k=R-100&tag=tinkertray-test-20',
+  ]);
 });
 
 test('the region chosen in Settings replaces the guess', async () => {
-  const { browser, user, pressButton, findAtRetailer } = await startApp();
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await renderApp({ services });
+  await openTab('Settings');
   await pressButton(/Retailer region/);
-  await user.press(await screen.findByRole('radio', { name: /amazon\.ca/ }));
-  await user.press(screen.getByRole('tab', { name: 'Parts' }));
+  await pressRadio(/amazon\.ca/);
+  await openTab('Parts');
 
   await findAtRetailer();
 
-  expect(browser.openedUrls).toEqual(['https://www.amazon.ca/s?k=R-100&tag=tinkertray-test-20']);
+  expect(services.browser.openedUrls).toEqual([
+    'https://www.amazon.ca/s?k=R-100&tag=tinkertray-test-20',
+  ]);
 });
 
 test('on return the shortfall goes into the usual bin', async () => {
-  const { browser, pressButton, findAtRetailer, getStock } = await startApp();
+  await renderApp({ services });
   await findAtRetailer();
-  await act(() => browser.returnToApp());
+  await act(() => services.browser.returnToApp());
 
   await pressButton('Add 2');
 
@@ -53,9 +56,9 @@ test('on return the shortfall goes into the usual bin', async () => {
 });
 
 test('Undo takes the added stock out again', async () => {
-  const { browser, pressButton, findAtRetailer, getStock } = await startApp();
+  await renderApp({ services });
   await findAtRetailer();
-  await act(() => browser.returnToApp());
+  await act(() => services.browser.returnToApp());
   await pressButton('Add 2');
 
   await pressButton('Undo');
@@ -65,29 +68,29 @@ test('Undo takes the added stock out again', async () => {
 });
 
 test('the question is asked even if its screen has closed', async () => {
-  const { browser, pressButton, findAtRetailer } = await startApp();
+  await renderApp({ services });
   await findAtRetailer();
   await pressButton('Back');
 
-  await act(() => browser.returnToApp());
+  await act(() => services.browser.returnToApp());
 
   expect(await screen.findByText('Add to stock?')).toBeOnTheScreen();
 });
 
 test('the button still works when the browser never reports the return', async () => {
-  const { browser, pressButton, findAtRetailer } = await startApp();
+  await renderApp({ services });
   await findAtRetailer();
 
   await pressButton('Find at retailer');
 
-  expect(browser.openedUrls).toHaveLength(2);
+  expect(services.browser.openedUrls).toHaveLength(2);
 });
 
 test('a failed save is shown, and the sheet stays open', async () => {
-  const { browser, sqlite, pressButton, findAtRetailer } = await startApp();
+  await renderApp({ services });
   await findAtRetailer();
-  await act(() => browser.returnToApp());
-  sqlite.failAtWrite(1);
+  await act(() => services.browser.returnToApp());
+  services.sqlite.failAtWrite(1);
 
   await pressButton('Add 2');
 

@@ -2,22 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, pressButton } from '../../../dev/testing/screenActions';
 import { findPartIdByProductId } from '../../database/retailerRepository';
 
 const PRODUCT_URL = 'https://www.amazon.de/Jumper-Wires/dp/B01EV70C78?tag=sender-21';
 
-const findButton = (name) => screen.findByRole('button', { name });
-
 async function pasteLink(text, { existingPart } = {}) {
   const services = await openTestServices();
   if (existingPart) await createPart(services.database, existingPart);
-  const { user } = await renderApp({ services });
-  const pressButton = async (name) => user.press(await findButton(name));
+  await renderApp({ services });
   if (existingPart) await pressButton('Add a part');
   await pressButton(/From retailer link/);
   services.clipboard.setText(text);
   await pressButton('Paste');
-  return { services, pressButton };
+  return { services };
 }
 
 test('a pasted link opens the part form with its description and reference', async () => {
@@ -28,7 +26,7 @@ test('a pasted link opens the part form with its description and reference', asy
 });
 
 test('the saved part opens its listing with our tag', async () => {
-  const { services, pressButton } = await pasteLink(PRODUCT_URL);
+  const { services } = await pasteLink(PRODUCT_URL);
   await pressButton('Save');
 
   await pressButton(/Retailer listing/);
@@ -39,7 +37,7 @@ test('the saved part opens its listing with our tag', async () => {
 });
 
 test('a removed reference is not saved', async () => {
-  const { services, pressButton } = await pasteLink(PRODUCT_URL);
+  const { services } = await pasteLink(PRODUCT_URL);
 
   await pressButton('Remove the listing');
   await pressButton('Save');

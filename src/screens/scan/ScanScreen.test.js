@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createTestServices } from '../../../dev/testing/createTestServices';
 import { importCsv, listImportedParts } from '../../../dev/testing/importCsv';
+import { openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 import { listBins } from '../../database/binRepository';
-import { openDatabase } from '../../database/openDatabase';
 import { createBinLink } from '../../domain/barcode';
 
 const KNOWN_BAG = '{pm:NE555P,qty:25}';
@@ -15,21 +15,18 @@ const INVENTORY_CSV = 'Brand,MPN,Qty,Bin\nTI,NE555P,8,B2\nTI,LM358P,3,C1\n';
 
 let services;
 let database;
-let user;
 
 beforeEach(async () => {
-  services = createTestServices();
-  database = await openDatabase(services);
+  services = await openTestServices();
+  ({ database } = services);
   await importRows(INVENTORY_CSV);
 });
 
-const importRows = (csv) => importCsv({ ...services, database }, csv);
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
+const importRows = (csv) => importCsv(services, csv);
 const scanPayload = (payload) => act(() => services.barcodeScanner.scanPayload(payload));
 
 async function openScanner() {
-  ({ user } = await renderApp({ services }));
+  await renderApp({ services });
   await pressButton('Scan a bag or a bin');
 }
 
@@ -160,7 +157,7 @@ describe('a bag of an imported order', () => {
   test('can be added as extra stock', async () => {
     await openScannerAndScan(KNOWN_BAG);
 
-    await user.press(await screen.findByRole('radio', { name: "No, it's extra" }));
+    await pressRadio("No, it's extra");
 
     expect(await findButton('Add 25 to B2')).toBeOnTheScreen();
   });
@@ -219,7 +216,7 @@ describe('the camera', () => {
   test('has a torch', async () => {
     await openScanner();
 
-    await user.press(await screen.findByRole('switch', { name: 'Torch' }));
+    await userEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
 
     expect(services.barcodeScanner.isTorchOn()).toBe(true);
   });

@@ -4,6 +4,7 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { createProjectWithPhotos, startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
 import { getPart } from '../../database/partRepository';
 import { getProject } from '../../database/projectRepository';
 import { publishPart } from '../../services/cloudParts';
@@ -13,13 +14,10 @@ import { shareProject } from '../../services/shareProject';
 let fakeApi;
 let services;
 let projectId;
-let user;
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 
 async function openMyShared() {
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await renderApp({ services });
+  await openTab('Settings');
   await pressButton(/^My Shared/);
 }
 
@@ -70,7 +68,7 @@ test('a published part can be removed', async () => {
     await getPart(services.database, await createPart(services.database)),
   );
   await openMyShared();
-  await user.press(await screen.findByRole('radio', { name: 'Parts' }));
+  await pressRadio('Parts');
 
   await removeRecord('R-100');
 

@@ -4,19 +4,16 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, pressButton } from '../../../dev/testing/screenActions';
 
 let fakeApi;
 let services;
-let user;
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
   services = await startConnectedServices(fakeApi);
   await createPart(services.database, { partNumber: 'NE555P' });
-  ({ user } = await renderApp({ services }));
+  await renderApp({ services });
   await pressButton(/^NE555P/);
 });
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { createFakeKeyValueStorage } from '../../../dev/testing/fakeKeyValueStorage';
@@ -8,21 +8,19 @@ import {
   startConnectedServices,
 } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
 import { markPublishing } from '../../database/shareRepository';
 import { shareProject } from '../../services/shareProject';
 
 let fakeApi;
 let services;
 let projectId;
-let user;
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
 const shareBeforeStart = () => shareProject(services, { projectId });
 
 async function openProject() {
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Projects' }));
+  await renderApp({ services });
+  await openTab('Projects');
   await pressButton(/^Night light/);
 }
 
@@ -165,7 +163,7 @@ test('deleting a shared project unshares it too', async () => {
 
 test('deleting a shared project can leave it in the library', async () => {
   const unshareOption = await openDeletion();
-  await user.press(unshareOption);
+  await userEvent.press(unshareOption);
 
   await pressButton('Delete');
 

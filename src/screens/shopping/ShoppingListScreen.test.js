@@ -2,24 +2,27 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../../dev/testing/screenActions';
 import { saveProject } from '../../database/projectRepository';
 
 const TIMER = { brand: 'TI', partNumber: 'NE555P', description: 'Timer', stock: { B2: 5 } };
 
 let services;
 let database;
-let user;
 
 beforeEach(async () => {
   services = await openTestServices();
   ({ database } = services);
 });
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-
 async function openProjectsTab() {
-  ({ user } = await renderApp({ services }));
-  await user.press(screen.getByRole('tab', { name: 'Projects' }));
+  await renderApp({ services });
+  await openTab('Projects');
 }
 
 async function openShoppingList() {
@@ -58,7 +61,7 @@ test('leaving a project off the list empties it', async () => {
   await openShoppingList();
   await pressButton(/Projects to shop for/);
 
-  await user.press(await screen.findByRole('checkbox', { name: /Synth/ }));
+  await pressCheckbox(/Synth/);
   await pressButton('Done');
 
   expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
@@ -96,7 +99,7 @@ test('a confirmed possible match takes the stock into its usual bin', async () =
   await openShoppingList();
   await pressButton('Add to stock: NE555P');
 
-  await user.press(await screen.findByRole('radio', { name: /TI NE555P/ }));
+  await pressRadio(/TI NE555P/);
   await pressButton('Add 2');
 
   await screen.findByText('Added 2 to B2');

@@ -1,7 +1,8 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/screenActions';
 
 test('a database from a newer version asks for an update', async () => {
   const services = createTestServices();
@@ -17,7 +18,7 @@ test('a failed start can be retried', async () => {
   jest.spyOn(services.sqlite, 'open').mockRejectedValueOnce(new Error('database is locked'));
   render(<App services={services} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('No parts yet')).toBeOnTheScreen();
 });

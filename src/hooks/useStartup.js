@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { FONT_ASSETS } from '../constants/fonts';
-import { i18n, resolveLanguageTag } from '../i18n/i18n';
+import { resolveLanguageTag, setLanguage } from '../i18n/i18n';
 import { applyPendingPreferences } from '../services/backup/restoreBackup';
 import { startServices } from '../services/startServices';
 import { loadPreferences, replacePreferences, usePreferences } from '../stores/preferencesStore';
@@ -21,6 +22,14 @@ export function useStartup(services) {
   });
 
   useEffect(() => usePreferences.subscribe(() => applyLanguage(services)), [services]);
+
+  // iOS restarts the app when the phone's language changes. Android keeps it running.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') applyLanguage(services);
+    });
+    return () => subscription.remove();
+  }, [services]);
 
   useEffect(() => {
     if (!startup.isPending) services.system.hideSplashScreen();
@@ -42,6 +51,5 @@ async function startApp(services) {
 }
 
 function applyLanguage({ locale }) {
-  const languageTag = resolveLanguageTag(usePreferences.getState().language, locale.getLocales());
-  if (i18n.language !== languageTag) i18n.changeLanguage(languageTag);
+  setLanguage(resolveLanguageTag(usePreferences.getState().language, locale.getLocales()));
 }

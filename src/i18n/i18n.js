@@ -7,14 +7,23 @@ import { getNumberFormat } from './formatters';
 import { en } from './locales/en';
 
 const FALLBACK_LANGUAGE = 'en';
-const RESOURCES = { en: { translation: en } };
 
-export const LANGUAGES = Object.keys(RESOURCES);
+// `require` defers evaluating a language's texts until that language is used.
+const TRANSLATION_LOADERS = {
+  en: () => en,
+  de: () => require('./locales/de').de,
+  fr: () => require('./locales/fr').fr,
+};
+
+/** Each in its own language, so that a user can find theirs whichever one is showing. */
+export const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', fr: 'Français' };
+
+export const LANGUAGES = Object.keys(TRANSLATION_LOADERS);
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: RESOURCES,
+  resources: { en: { translation: en } },
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   initAsync: false,
@@ -27,6 +36,16 @@ i18n.use(initReactI18next).init({
 i18n.services.formatter.add('number', (number, language, { style }) =>
   getNumberFormat(language, style).format(number),
 );
+
+/** @param {string} languageTag A result of `resolveLanguageTag`, such as 'de-AT'. */
+export function setLanguage(languageTag) {
+  if (i18n.language === languageTag) return;
+  const [language] = languageTag.split('-');
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', TRANSLATION_LOADERS[language]());
+  }
+  i18n.changeLanguage(languageTag);
+}
 
 /**
  * The language tag to show the app in. It carries the phone's region where the phone lists that

@@ -5,7 +5,7 @@ import { createTestServices } from '../../dev/testing/createTestServices';
 import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
 import { openDatabase } from '../database/openDatabase';
 import { listPartIds } from '../database/partListRepository';
-import { i18n } from '../i18n/i18n';
+import { i18n, setLanguage } from '../i18n/i18n';
 import { exportParts } from './exportParts';
 
 const INVENTORY_CSV = `Brand,MPN,Category,Description,Datasheet,Bin,Qty
@@ -89,6 +89,29 @@ test.each([0, 1])('sheet %d saved as CSV imports back to the same inventory', as
   const { database } = await createServices(Papa.unparse(sheets[index]));
 
   expect(await listImportedParts(database)).toEqual(await listImportedParts(services.database));
+});
+
+describe.each([
+  ['de', 'Teilenummer'],
+  ['fr', 'Réf. fabricant'],
+])('in language %s', (language, expectedTitle) => {
+  beforeEach(() => setLanguage(language));
+  afterEach(() => setLanguage('en'));
+
+  test('the column names are translated', async () => {
+    const [[headerCells]] = await exportSheets(await createServices(INVENTORY_CSV));
+
+    expect(headerCells[1]).toBe(expectedTitle);
+  });
+
+  test.each([0, 1])('sheet %d saved as CSV imports back to the same inventory', async (index) => {
+    const services = await createServices(INVENTORY_CSV);
+    const sheets = await exportSheets(services);
+
+    const { database } = await createServices(Papa.unparse(sheets[index], { delimiter: ';' }));
+
+    expect(await listImportedParts(database)).toEqual(await listImportedParts(services.database));
+  });
 });
 
 test('an empty inventory is refused', async () => {

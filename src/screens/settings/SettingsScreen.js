@@ -13,6 +13,7 @@ import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { RetailerRegionRow } from '../retailer/RetailerRegionRow';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
+import { LanguageRow } from './LanguageRow';
 import { LibrarySection } from './LibrarySection';
 
 export function SettingsScreen({ navigation }) {
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }) {
           <RowCard>
             <RetailerRegionRow />
             <AppearanceRow />
+            <LanguageRow />
           </RowCard>
         </Section>
         <Section title={t('settings.app')}>

@@ -103,6 +103,24 @@ describe.each(TARGETS)('%s', (_name, startTarget) => {
     expect((await listOwned('/projects', { q })).items).toHaveLength(expectedCount);
   });
 
+  test.each([
+    ['Rød Œillet', 'rod oeillet'],
+    ['Fußschalter', 'fussschalter'],
+    ["Maker's clock", 'maker’s'],
+    ['M3×8 screw', 'm3x8'],
+    ['100nF 4.7µH', '100 nf uh'],
+  ])('the title "%s" is found by "%s"', async (title, q) => {
+    await shareProject({ title });
+
+    expect((await listOwned('/projects', { q })).items).toMatchObject([{ title }]);
+  });
+
+  test('empty list parameters count as unset', async () => {
+    const response = await owner.get('/projects?q=&page=&ownedOnly=');
+
+    expect(response).toMatchObject({ status: 200, data: { page: 1 } });
+  });
+
   test('the owner updates a project', async () => {
     const { cloudId } = await shareProject({ title: 'Clock' });
 
@@ -155,10 +173,11 @@ describe.each(TARGETS)('%s', (_name, startTarget) => {
   });
 
   test.each([
-    ['/projects', { title: '' }, 'title'],
+    ['/projects', { title: ' ' }, 'title'],
     ['/projects', { title: 'Clock', parts: [{ ...TIMER, qty: 0 }] }, 'parts.0.qty'],
     ['/projects', { title: 'Clock', parts: [{ brand: 'TI', qty: 1 }] }, 'parts.0.partNumber'],
     ['/parts', { ...TIMER, datasheetUrl: 'ftp://example.com' }, 'datasheetUrl'],
+    ['/parts', { ...TIMER, datasheetUrl: 'https://see manual' }, 'datasheetUrl'],
     ['/media', {}, 'photo'],
   ])('POST %s with %j is a 400 that names %s', async (path, input, field) => {
     expect((await owner.post(path, input)).data).toMatchObject({

@@ -1,25 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { normalizeSearchText, splitSearchWords } from '../../src/domain/text';
 import { createPhotoStore } from './photoStore';
 import { parseInput, ProblemError } from './problems';
 import { RECORD_KINDS } from './recordKinds';
 
 const PAGE_SIZE = 20;
 
-function normalizeText(text) {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replaceAll('μ', 'u');
-}
-
-/** Every word must occur. A word of one or two characters must start a word. */
+/** Every word must occur. A word of one or two characters must start a word or a unit. */
 function matchesQuery(record, query) {
-  const text = normalizeText(RECORD_KINDS[record.kind].listSearchFields(record.content).join(' '));
-  const segments = text.split(/[^\p{L}\p{N}]+/u);
-  return normalizeText(query)
-    .split(/\s+/)
-    .every((word) =>
-      /^[\p{Ll}\p{N}]{1,2}$/u.test(word)
-        ? segments.some((segment) => segment.startsWith(word))
-        : text.includes(word),
-    );
+  const text = normalizeSearchText(
+    RECORD_KINDS[record.kind].listSearchFields(record.content).join(' '),
+  );
+  const segments = text.split(/[^\p{L}\p{N}]+|(?<=\p{N})(?=\p{L})/u);
+  return splitSearchWords(query).every((word) =>
+    /^[\p{Ll}\p{N}]{1,2}$/u.test(word)
+      ? segments.some((segment) => segment.startsWith(word))
+      : text.includes(word),
+  );
 }
 
 function listPhotoUrls(record) {

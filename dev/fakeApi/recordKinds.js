@@ -1,18 +1,20 @@
+import { URL } from 'node:url';
 import { z } from 'zod';
 import { zPartInput, zProjectInput, zProjectPartInput } from '../../src/api/generated/schemas';
 import { getThumbnailUrl } from './photoStore';
 
-// OpenAPI does not express these two rules, so the generated schemas lack them.
+// OpenAPI does not express these rules, so the generated schemas lack them.
 function requirePartIdentity(schema) {
   return schema.refine((part) => part.partNumber.trim() || part.description.trim(), {
     path: ['partNumber'],
     error: 'partNumber or description is required',
   });
 }
+const titleSchema = z.string().trim().pipe(zProjectInput.shape.title);
 const datasheetUrlSchema = z
   .string()
   .max(2000)
-  .regex(/^https?:\/\/./i)
+  .refine((url) => /^https?:\/\//i.test(url) && URL.canParse(url))
   .nullable()
   .default(null);
 
@@ -27,7 +29,10 @@ const serializePart = (part) => ({ ...part, thumbnailUrl: getThumbnailUrl(part.p
 export const RECORD_KINDS = {
   project: {
     inputSchema: zProjectInput
-      .extend({ parts: z.array(requirePartIdentity(zProjectPartInput)).max(300).default([]) })
+      .extend({
+        title: titleSchema,
+        parts: z.array(requirePartIdentity(zProjectPartInput)).max(300).default([]),
+      })
       .transform((project) => ({
         ...project,
         steps: project.steps.toSorted((first, second) => first.order - second.order),

@@ -26,7 +26,8 @@ function assertIdentified(ownerId) {
 function createRecordHandlers(library, kind) {
   return {
     listRecords({ ownerId, query }) {
-      const { q, page, ownedOnly } = parseInput(listQuerySchema, query);
+      const parameters = Object.fromEntries(Object.entries(query).filter(([, value]) => value));
+      const { q, page, ownedOnly } = parseInput(listQuerySchema, parameters);
       const isOwnedOnly = ownedOnly === 'true';
       if (isOwnedOnly) {
         assertIdentified(ownerId);

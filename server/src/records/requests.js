@@ -17,7 +17,9 @@ export function parseIdempotencyKey(request) {
   return parseInput(idempotencyHeadersSchema, headers)['Idempotency-Key'] ?? null;
 }
 
+/** An empty parameter counts as unset. */
 export function parseListRequest(request) {
-  const { q, page, ownedOnly } = parseInput(listQuerySchema, request.query);
+  const definedEntries = Object.entries(request.query).filter(([, value]) => value !== '');
+  const { q, page, ownedOnly } = parseInput(listQuerySchema, Object.fromEntries(definedEntries));
   return { query: q, page, ownerId: ownedOnly === 'true' ? requireOwnerId(request) : null };
 }

@@ -1,18 +1,39 @@
-const SEPARATORS = /[^\p{L}\p{N}]+/u;
+// Punctuation, and the position between a number and its unit, as in "100nF".
+const SEGMENT_BOUNDARY = /[^\p{L}\p{N}]+|(?<=\p{N})(?=\p{L})/u;
 const SHORT_WORD = /^[\p{L}\p{N}]{1,2}$/u;
 // Punctuation and symbols, and the scripts in which one or two characters are a whole word.
 const SYMBOLS = /[^\p{L}\p{N}]|[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
 const HEX_DIGIT_LETTERS = 'ABCDEFGHIJKLMNOP';
 
-/** Splits text into distinct words without case or accents. The micro sign becomes "u". */
+// Characters that Unicode does not decompose, with what people type for them. The app's own search
+// has the same table.
+const REPLACEMENTS = {
+  μ: 'u',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '×': 'x',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '⁄': '/',
+};
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+/** Splits text into distinct words without case or accents. */
 function splitWords(text) {
   const normalizedText = text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .toLowerCase()
-    .replaceAll('μ', 'u')
-    .replaceAll('ς', 'σ')
-    .replaceAll('ß', 'ss');
+    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character]);
   return [...new Set(normalizedText.split(/\s+/).filter(Boolean))];
 }
 
@@ -29,15 +50,16 @@ function encodeSymbols(word) {
 }
 
 /**
- * Builds the value of a `search_text` column. Each word follows a space, and so does each segment
- * of a word such as "esp32-s3", so that a pattern with a leading space matches a word prefix.
+ * Builds the value of a `search_text` column. Each word follows a space, and so do the first two
+ * characters of each later segment of a word such as "esp32-wroom", for the prefix patterns.
  *
  * @param {string[]} fields
  */
 export function buildSearchText(fields) {
   const words = splitWords(fields.join(' '));
-  const segments = words.flatMap((word) => word.split(SEPARATORS).slice(1)).filter(Boolean);
-  return [...new Set([...words, ...segments])].map((word) => ` ${encodeSymbols(word)}`).join('');
+  const segments = words.flatMap((word) => word.split(SEGMENT_BOUNDARY).slice(1)).filter(Boolean);
+  const prefixes = segments.map((segment) => [...segment].slice(0, 2).join(''));
+  return [...new Set([...words, ...prefixes])].map((word) => ` ${encodeSymbols(word)}`).join('');
 }
 
 /**

@@ -39,6 +39,22 @@ test.for([
   });
 });
 
+test.for([
+  ['a refused login', 'get', '/health', { username: 'unknown_role' }],
+  ['a missing database', 'get', '/health', { pathname: 'unknown_database' }],
+  [
+    'a read-only database',
+    'post',
+    '/parts',
+    { search: 'options=-c default_transaction_read_only=on' },
+  ],
+])('%s makes %s %s a 503', async ([, method, path, urlParts], { startInstance, storage }) => {
+  const databaseUrl = Object.assign(new URL(storage.variables.DATABASE_URL), urlParts);
+  const server = await startInstance({ DATABASE_URL: databaseUrl.href });
+
+  expect((await createClient(server.url)[method](path)).status).toBe(503);
+});
+
 test('the server recovers when the database returns', async ({ proxy, owner }) => {
   await owner.createProject({ title: 'Before' });
   proxy.stop();

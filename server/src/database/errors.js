@@ -1,9 +1,15 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention
-// (shutdown and statement timeout).
-const UNAVAILABLE_SQLSTATE_CLASSES = ['08', '53', '57'];
+const UNAVAILABLE_SQLSTATE_PREFIXES = [
+  '08', // connection exception
+  '25006', // read-only, as during a failover
+  '28', // login refused
+  '3D', // no such database, as during a restore
+  '53', // insufficient resources
+  '55000', // not accepting connections
+  '57', // shutdown and statement timeout
+];
 
 /** A failed database call that did not go through Drizzle. */
 export class DatabaseAccessError extends Error {
@@ -19,7 +25,7 @@ export function isDatabaseUnavailable(error) {
     return false;
   }
   if (error.cause instanceof pg.DatabaseError) {
-    return UNAVAILABLE_SQLSTATE_CLASSES.includes(error.cause.code.slice(0, 2));
+    return UNAVAILABLE_SQLSTATE_PREFIXES.some((prefix) => error.cause.code.startsWith(prefix));
   }
   // PostgreSQL sent no reply: the connection was refused, lost or timed out.
   return true;

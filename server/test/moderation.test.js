@@ -42,6 +42,26 @@ test('a reported part is listed by brand and number', async ({ owner, moderate }
   expect(await moderate('list')).toContain('"TI NE555P"');
 });
 
+test('a reported part is listed with its photo', async ({ owner, moderate }) => {
+  const part = await owner.createPart({ photoUrl: await owner.uploadPhoto() });
+  await report(owner, part, { targetType: 'part' });
+
+  expect(await moderate('list')).toContain(`link: "${part.photoUrl}"`);
+});
+
+test('reports sent during a deletion are deleted too', async ({ storage, owner, otherInstall }) => {
+  const projects = await Promise.all(Array.from({ length: 10 }, () => owner.createProject()));
+
+  for (const { cloudId } of projects) {
+    await Promise.all([
+      owner.delete(`/projects/${cloudId}`).expect(204),
+      otherInstall.post('/reports', { targetType: 'project', cloudId, reason: 'spam' }),
+    ]);
+  }
+
+  expect(await storage.runQuery('select * from reports')).toEqual([]);
+});
+
 test('repeated reports from one install count once', async ({ owner, otherInstall, moderate }) => {
   const project = await owner.createProject();
   await report(otherInstall, project);
@@ -110,6 +130,15 @@ test('a banned install can neither publish nor upload', async ({ owner, moderate
     { status: 403, isBanned: true },
     { status: 403, isBanned: true },
   ]);
+});
+
+test('a banned install is told so when it updates a project', async ({ owner, moderate }) => {
+  const { cloudId, ownerId } = await owner.createProject();
+  await moderate('ban', ownerId);
+
+  const response = await owner.put(`/projects/${cloudId}`, { title: 'Clock' });
+
+  expect(response.body).toMatchObject({ status: 403, isBanned: true });
 });
 
 test.for([

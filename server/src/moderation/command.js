@@ -13,10 +13,12 @@ function quoteUserText(text) {
   return `"${text.replace(/[\p{Cc}\p{Cf}]/gu, ' ')}"`;
 }
 
-function formatReportedRecord({ targetType, cloudId, ownerId, label, reportCount, reasons }) {
+function formatReportedRecord(record) {
+  const { targetType, cloudId, ownerId, label, links, reportCount, reasons } = record;
   return [
     `${targetType} ${cloudId} ${quoteUserText(label)}`,
     `  owner: ${ownerId}`,
+    ...links.map((link) => `  link: ${quoteUserText(link)}`),
     `  reports: ${reportCount}`,
     ...reasons.map((reason) => `  reason: ${quoteUserText(reason)}`),
   ].join('\n');

@@ -10,23 +10,23 @@ export function createModerationService({ database, projectStore, partStore }) {
     { table: parts, store: partStore },
   ];
 
-  /** Reported records that still exist, the most reported first. */
+  /** Reported records, the most reported first. */
   function listReportedRecords() {
-    const ownerId = sql`coalesce(${projects.ownerId}, ${parts.ownerId})`;
     const partLabel = sql`concat_ws(' ', ${parts.brand}, ${parts.partNumber}, ${parts.description})`;
     return orm
       .select({
         targetType: reports.targetType,
         cloudId: reports.recordId,
-        ownerId,
+        ownerId: sql`coalesce(${projects.ownerId}, ${parts.ownerId})`,
         label: sql`coalesce(${projects.title}, trim(${partLabel}))`,
+        // No route returns a single part, so the operator needs its links here.
+        links: sql`array_remove(array[${parts.photoUrl}, ${parts.datasheetUrl}], null)`,
         reportCount: count(),
         reasons: sql`array_agg(distinct ${reports.reason})`,
       })
       .from(reports)
       .leftJoin(projects, eq(projects.id, reports.recordId))
       .leftJoin(parts, eq(parts.id, reports.recordId))
-      .where(sql`${ownerId} is not null`)
       .groupBy(reports.targetType, reports.recordId, projects.id, parts.id)
       .orderBy(desc(count()), reports.recordId);
   }

@@ -29,14 +29,21 @@ export function createRecordStore({ database, photoService, table, listColumns }
     return row;
   }
 
-  async function assertOwnership(transaction, cloudId, ownerId) {
+  /** Locks a record against other writes until the transaction ends. Returns `{ ownerId }`. */
+  async function lockRecord(transaction, cloudId) {
     const [row] = await transaction
       .select({ ownerId: table.ownerId })
       .from(table)
-      .where(eq(table.id, cloudId));
+      .where(eq(table.id, cloudId))
+      .for('update');
     if (!row) {
       throw createRecordNotFoundError();
     }
+    return row;
+  }
+
+  async function assertOwnership(transaction, cloudId, ownerId) {
+    const row = await lockRecord(transaction, cloudId);
     if (row.ownerId !== ownerId) {
       throw new HttpError(403, 'Only the owner can change this record');
     }
@@ -71,6 +78,7 @@ export function createRecordStore({ database, photoService, table, listColumns }
 
   function updateRecord({ cloudId, ownerId, content: { values, photoUrls } }) {
     return commitWrite({ ownerId, photoUrls }, async (transaction) => {
+      await assertNotBanned(transaction, ownerId);
       await assertOwnership(transaction, cloudId, ownerId);
       return transaction
         .update(table)
@@ -89,5 +97,5 @@ export function createRecordStore({ database, photoService, table, listColumns }
   }
 
   const findPage = createPageFinder(database.orm, table, listColumns);
-  return { findPage, getRecord, createRecord, updateRecord, deleteRecord };
+  return { findPage, getRecord, lockRecord, createRecord, updateRecord, deleteRecord };
 }

@@ -4,8 +4,9 @@ export function findButton(name) {
   return screen.findByRole('button', { name });
 }
 
+/** Waits until the button is enabled, as a user would. */
 export async function pressButton(name) {
-  await userEvent.press(await findButton(name));
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function pressRadio(name) {

@@ -10,16 +10,6 @@ import { useLocalMutation, useTask } from './useLocalData';
 // These errors need more than a snackbar's few seconds, so the screen shows `error` in a banner.
 const INLINE_ERROR_OPTIONS = { onError: () => {} };
 
-// Each step's button takes the position of the one before. If a small file advanced at once, the
-// second tap of a double tap would skip the preview, or undo the import.
-const MIN_STEP_DURATION_MS = 350;
-
-async function waitForStep(work) {
-  const minimumDuration = new Promise((resolve) => setTimeout(resolve, MIN_STEP_DURATION_MS));
-  const [result] = await Promise.all([work, minimumDuration]);
-  return result;
-}
-
 /** Resolves to `{ uri, name }`, or to null when the user cancels. */
 export function usePickImportFile(options) {
   return useTask(({ documentPicker }) => documentPicker.pickFile(), options);
@@ -36,7 +26,7 @@ export function useReadImportFile({ isPartsList, ...options }) {
 
 /** Takes an import draft and resolves to its plan. */
 export function usePlanImport(options) {
-  return useTask(({ database }, draft) => waitForStep(planImport(database, draft)), options);
+  return useTask(({ database }, draft) => planImport(database, draft), options);
 }
 
 /**
@@ -47,11 +37,9 @@ export function useApplyImport(projectId) {
   const [progress, setProgress] = useState(0);
   const mutation = useLocalMutation(({ database }, { plan, defaultBin }) => {
     setProgress(0);
-    return waitForStep(
-      projectId
-        ? importPartsList(database, { projectId, plan })
-        : importParts(database, { plan, defaultBin, onProgress: setProgress }),
-    );
+    return projectId
+      ? importPartsList(database, { projectId, plan })
+      : importParts(database, { plan, defaultBin, onProgress: setProgress });
   }, INLINE_ERROR_OPTIONS);
   return { ...mutation, progress };
 }

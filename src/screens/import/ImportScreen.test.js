@@ -24,7 +24,7 @@ async function pickFile(content, { previousContent } = {}) {
 test('a double tap on Import adds stock once', async () => {
   const { listParts } = await pickFile('MPN,Qty\nR-100,5');
   await pressButton('Preview 1 row');
-  const importButton = await findButton('Import 1 row');
+  const importButton = await screen.findByRole('button', { name: 'Import 1 row', disabled: false });
 
   fireEvent.press(importButton);
   fireEvent.press(importButton);

@@ -19,6 +19,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoImport } from '../../hooks/useImport';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { PlannedRow } from './PlannedRow';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 function listCounts({ newPartCount, existingPartCount }, result, isPartsList) {
   const counts = isPartsList
@@ -34,6 +35,7 @@ function listCounts({ newPartCount, existingPartCount }, result, isPartsList) {
 
 export function SummaryStep({ plan, result, isPartsList, onRestart }) {
   const { t } = useTranslation();
+  const isGuarded = useDoubleTapGuard();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const undoing = useUndoImport();
@@ -94,13 +96,14 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
             <Button
               variant="secondary"
               label={t('import.summary.undo')}
+              disabled={isGuarded}
               isLoading={undoing.isPending}
               onPress={() => undoing.mutate(result.operationId)}
             />
           )}
           <Button
             label={t('common.done')}
-            disabled={undoing.isPending}
+            disabled={isGuarded || undoing.isPending}
             onPress={() => navigation.goBack()}
           />
         </ButtonRow>

@@ -4,6 +4,8 @@ import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
+import { failOnMissingTranslations } from './missingTranslations';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -25,6 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 globalThis.TextDecoder = TextDecoder;
 
 setUpTests();
+failOnMissingTranslations();
 // Milliseconds of fake time, enough for the slowest retry in the app.
 configure({ asyncUtilTimeout: 15_000 });
 

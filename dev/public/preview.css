@@ -136,3 +136,9 @@ body,
 [data-testid='step-drag-handle'] {
   touch-action: none;
 }
+
+/* See preview/fontScale.js. */
+[data-font-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

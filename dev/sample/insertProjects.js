@@ -3,14 +3,13 @@ import { saveProject } from '../../src/database/projectRepository';
 import { getPartTitle } from '../../src/domain/part';
 import { storePhoto } from '../../src/services/photos';
 import { drawCircuitBoard } from './circuitBoard';
-import { SAMPLE_PROJECTS } from './workshopProjects';
 
 /** Runs in the browser, after the sample parts are stored. */
-export async function insertSampleProjects(services) {
+export async function insertSampleProjects(services, projects) {
   const { items: parts } = await listParts(services.database);
   const partIdsByTitle = new Map(parts.map((part) => [getPartTitle(part), part.id]));
 
-  for (const { boardColor, photoCount, lines, steps, ...texts } of SAMPLE_PROJECTS) {
+  for (const { boardColor, photoCount, lines, steps, ...texts } of projects) {
     const storeBoardPhoto = async (seedText) =>
       storePhoto(services, await convertSvgToJpegUri(drawCircuitBoard(seedText, boardColor)));
     const createStep = async (step) =>

@@ -4,26 +4,33 @@ import { getInventoryCounts } from '../../src/database/partListRepository';
 import { savePart } from '../../src/database/partRepository';
 import { insertSampleProjects } from './insertProjects';
 import { SAMPLE_BIN_NOTES, SAMPLE_DATASHEET_URLS, SAMPLE_PARTS } from './workshopParts';
+import { SAMPLE_PROJECTS } from './workshopProjects';
+
+const SAMPLE_WORKSHOP = {
+  parts: SAMPLE_PARTS,
+  binNotes: SAMPLE_BIN_NOTES,
+  projects: SAMPLE_PROJECTS,
+};
 
 /** Fills an empty install with a believable workshop. `services` includes the opened `database`. */
-export async function loadSampleWorkshop(services) {
+export async function loadSampleWorkshop(services, workshop = SAMPLE_WORKSHOP) {
   const { partCount, binCount } = await getInventoryCounts(services.database);
   if (partCount > 0 || binCount > 0) return;
-  await services.database.transaction(insertSampleParts);
-  await insertSampleProjects(services);
+  await services.database.transaction((transaction) => insertSampleParts(transaction, workshop));
+  await insertSampleProjects(services, workshop.projects);
 }
 
-async function insertSampleParts(database) {
+async function insertSampleParts(database, { parts, binNotes }) {
   const categories = await ensureCategories(
     database,
-    SAMPLE_PARTS.map(([, , , category]) => category),
+    parts.map(([, , , category]) => category),
   );
   const binIds = {};
-  for (const name of new Set(SAMPLE_PARTS.flatMap(([, , , , stock]) => Object.keys(stock)))) {
-    binIds[name] = (await createBin(database, { name, note: SAMPLE_BIN_NOTES[name] })).id;
+  for (const name of new Set(parts.flatMap(([, , , , stock]) => Object.keys(stock)))) {
+    binIds[name] = (await createBin(database, { name, note: binNotes[name] })).id;
   }
 
-  for (const [brand, partNumber, description, category, stock, minimumQuantity] of SAMPLE_PARTS) {
+  for (const [brand, partNumber, description, category, stock, minimumQuantity] of parts) {
     await savePart(database, {
       brand,
       partNumber,

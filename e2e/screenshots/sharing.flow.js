@@ -1,0 +1,37 @@
+import { openApp } from '../support/actions';
+import { openTab } from '../support/inventory';
+import { pressButtons, waitForText } from './support/actions';
+import { test } from './support/fixtures';
+
+test('sharing', async ({ page, capture }) => {
+  await openApp(page, { sample: '' });
+  await pressButtons(page, /^A000005/, 'Publish to cloud');
+  await capture('rules');
+  await pressButtons(page, 'I accept');
+  await capture('publish-part');
+  await pressButtons(page, 'Cancel', 'Back');
+  await openTab(page, 'Projects');
+  await pressButtons(page, /^Night light/);
+  await page.context().setOffline(true);
+  await capture('offline');
+  await page.context().setOffline(false);
+  await pressButtons(page, 'Share');
+  await capture('share-project');
+  await page.route('**/projects', (route) => route.abort(), { times: 1 });
+  await pressButtons(page, 'Share');
+  await waitForText(page, 'Retry share');
+  await capture('failed');
+  await pressButtons(page, 'Retry share', 'Share');
+  await waitForText(page, 'Shared on');
+  await capture('shared');
+  await pressButtons(page, 'Back');
+  await openTab(page, 'Settings');
+  await pressButtons(page, /^My Shared/);
+  await waitForText(page, 'Remove');
+  await capture('my-shared');
+  await pressButtons(page, 'Remove Night light');
+  await capture('remove');
+  await pressButtons(page, 'Remove');
+  await waitForText(page, 'No shared projects');
+  await capture('my-shared-empty');
+});

@@ -1,0 +1,35 @@
+import { getButton } from '../../support/inventory';
+
+/** Presses the topmost buttons with these names, one after another. */
+export async function pressButtons(page, ...names) {
+  for (const name of names) await getButton(page, name).last().click();
+}
+
+/** Closes the topmost sheet, as a tap outside it does. */
+export async function closeSheet(page) {
+  const sheetCount = await page.getByRole('dialog').count();
+  await page.mouse.click(4, 4);
+  await page
+    .getByRole('dialog')
+    .nth(sheetCount - 1)
+    .waitFor({ state: 'hidden' });
+}
+
+export async function waitForText(page, text) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export async function fillSearch(page, text) {
+  await page.getByRole('searchbox').last().fill(text);
+}
+
+/** Scrolls whatever is in the middle of the screen to its end. */
+export async function scrollToEnd(page) {
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 10_000);
+}
+
+/** @param {'stall' | 'error' | null} fault */
+export function setDatabaseFault(page, fault) {
+  return page.evaluate((value) => window.preview.setDatabaseFault(value), fault);
+}

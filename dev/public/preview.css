@@ -19,6 +19,11 @@ body,
   outline: none;
 }
 
+/* iOS ends a placeholder that does not fit with an ellipsis. */
+#root input {
+  text-overflow: ellipsis;
+}
+
 #root:has(.phone-frame) {
   align-items: center;
   justify-content: center;

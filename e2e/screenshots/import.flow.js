@@ -1,6 +1,12 @@
 import { chooseFile, openApp } from '../support/actions';
 import { getButton } from '../support/inventory';
-import { closeSheet, pressButtons, scrollToEnd, waitForText } from './support/actions';
+import {
+  closeSheet,
+  pressButtons,
+  scrollToEnd,
+  setDatabaseFault,
+  waitForText,
+} from './support/actions';
 import { test } from './support/fixtures';
 
 const ORDER_CSV = `Manufacturer Part Number,Manufacturer,Description,Order Qty.
@@ -28,11 +34,14 @@ test('import', async ({ page, capture }) => {
   await capture('column-picker');
   await closeSheet(page);
   await scrollToEnd(page);
-  await capture('number-format');
+  await capture('columns-end');
   await pressButtons(page, /^Preview/);
   await waitForText(page, 'Check the rows');
   await capture('preview');
+  await setDatabaseFault(page, 'stall');
   await pressButtons(page, /^Import \d/);
+  await capture('progress');
+  await setDatabaseFault(page, null);
   await waitForText(page, 'Undo import');
   await capture('summary');
   await pressButtons(page, 'Undo import');

@@ -47,7 +47,7 @@ test('library unavailable', async ({ page, capture }) => {
   await waitForText(page, "Can't reach the library");
   await capture('unreachable');
   await page.route(PROJECT_LIST_URL, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
+    route.fulfill({ json: { items: [], page: 1, hasNextPage: false } }),
   );
   await pressButtons(page, 'Try again');
   await waitForText(page, 'Nothing shared yet');

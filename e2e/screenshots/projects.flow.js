@@ -21,6 +21,10 @@ test('projects empty', async ({ page, capture }) => {
   await pressButtons(page, 'Save');
   await waitForText(page, 'No parts listed');
   await capture('detail');
+  await pressButtons(page, 'Build');
+  await capture('nothing-to-pick');
+  await pressButtons(page, 'Close', 'Back', /^Shopping list/);
+  await capture('nothing-to-buy');
 });
 
 test('projects', async ({ page, capture }) => {
@@ -60,6 +64,8 @@ test('project edit', async ({ page, capture }) => {
   await pressButtons(page, /^NE555P/);
   await capture('line');
   await closeSheet(page);
+  await pressButtons(page, 'Remove NE555P');
+  await capture('line-removed');
   await showSegment(page, /^Steps/);
   await capture('steps');
   await pressButtons(page, /^Step 2/);

@@ -1,6 +1,6 @@
 import { chooseFile, openApp, receiveSharedFile } from '../support/actions';
 import { getButton, openTab } from '../support/inventory';
-import { closeSheet, pressButtons, waitForText } from './support/actions';
+import { closeSheet, pressButtons, setDatabaseFault, waitForText } from './support/actions';
 import { test } from './support/fixtures';
 
 test('settings', async ({ page, capture }) => {
@@ -9,6 +9,9 @@ test('settings', async ({ page, capture }) => {
   await capture('settings');
   await pressButtons(page, /^Retailer region/);
   await capture('region');
+  await closeSheet(page);
+  await pressButtons(page, /^Language/);
+  await capture('language');
   await closeSheet(page);
   await pressButtons(page, /^About/);
   await capture('about');
@@ -57,14 +60,17 @@ test('backup', async ({ page, capture }) => {
   await chooseFile(page, getButton(page, 'Restore'), file);
   await waitForText(page, 'Restore this backup?');
   await capture('review');
+  await setDatabaseFault(page, 'stall');
+  await pressButtons(page, 'Cancel', 'Back up');
+  await capture('progress');
 });
 
 test('settings empty', async ({ page, capture }) => {
   await openApp(page);
   await openTab(page, 'Settings');
-  for (const title of ['Bins', 'Categories']) {
+  for (const title of ['Bins', 'Categories', 'Hidden authors']) {
     await pressButtons(page, new RegExp(`^${title}`));
-    await capture(title.toLowerCase());
+    await capture(title.toLowerCase().replace(' ', '-'));
     await pressButtons(page, 'Back');
   }
 });

@@ -7,12 +7,9 @@ export async function pressButtons(page, ...names) {
 
 /** Closes the topmost sheet, as a tap outside it does. */
 export async function closeSheet(page) {
-  const sheetCount = await page.getByRole('dialog').count();
+  const sheetName = await page.getByRole('dialog').getAttribute('aria-label');
   await page.mouse.click(4, 4);
-  await page
-    .getByRole('dialog')
-    .nth(sheetCount - 1)
-    .waitFor({ state: 'hidden' });
+  await page.getByRole('dialog', { name: sheetName, exact: true }).waitFor({ state: 'hidden' });
 }
 
 export async function waitForText(page, text) {

@@ -77,7 +77,7 @@ test('free text on the shopping list becomes a part in stock', async ({ page }) 
   await expect(page.getByText('1 × 8 Ω speaker')).toBeVisible();
   await expectNoAccessibilityViolations(page);
 
-  await getButton(page, /^Add to stock/).click();
+  await getButton(page, /^1 × 8 Ω speaker/).click();
   await getButton(page, 'Add 1').click();
 
   await expect(page.getByRole('heading', { name: 'Nothing to buy' })).toBeVisible();

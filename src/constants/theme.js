@@ -28,6 +28,9 @@ export const TEXT_STYLES = {
   },
 };
 
+/** A field's value stays on one line, so it grows less than text that can wrap. */
+export const MAX_FIELD_FONT_SCALE = 1.6;
+
 export const GUTTER = 18;
 export const MIN_TOUCH_SIZE = 44;
 export const RADII = { tile: 12, field: 14, card: 16, sheet: 24, pill: 999 };

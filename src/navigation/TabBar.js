@@ -5,6 +5,7 @@ import { Touchable } from '../components/controls/Touchable';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { RADII, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../constants/theme';
+import { useSnackbarInset } from '../hooks/useSnackbarInset';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
@@ -15,7 +16,9 @@ export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const inset = useTabBarInset();
-  if (descriptors[state.routes[state.index].key].options.isTabBarHidden) return null;
+  const { isTabBarHidden } = descriptors[state.routes[state.index].key].options;
+  useSnackbarInset(isTabBarHidden ? 0 : inset);
+  if (isTabBarHidden) return null;
 
   function openTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

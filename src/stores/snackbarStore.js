@@ -7,9 +7,9 @@ export function showSnackbar(message, action) {
   useSnackbarStore.setState({ snackbar: { message, action } });
 }
 
-/** Keeps the snackbar above a panel of this height. 0 restores its usual position. */
-export function setSnackbarInset(bottomInset) {
-  useSnackbarStore.setState({ bottomInset });
+/** Moves the snackbar up by `height` points, or down when it is negative. */
+export function addSnackbarInset(height) {
+  useSnackbarStore.setState(({ bottomInset }) => ({ bottomInset: bottomInset + height }));
 }
 
 export function hideSnackbar() {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ADD_BUTTON_SIZE, GUTTER } from '../../constants/theme';
+import { useSnackbarInset } from '../../hooks/useSnackbarInset';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
@@ -15,6 +16,7 @@ export const ADD_BUTTON_INSET = ADD_BUTTON_SIZE + MARGIN;
 export function AddButton({ label, onPress }) {
   const styles = useStyles();
   const bottom = useTabBarInset() + MARGIN;
+  useSnackbarInset(ADD_BUTTON_INSET);
   return (
     <View style={[styles.position, { bottom }]}>
       <Touchable aria-label={label} onPress={onPress} style={styles.button}>

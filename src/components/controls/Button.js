@@ -26,6 +26,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isWide = false,
   isLoading = false,
   disabled = false,
   style,
@@ -61,6 +62,7 @@ export function Button({
           styles.shape,
           !isInline && styles.block,
           isCompact && styles.compact,
+          isWide && styles.wide,
           styles[variant],
         ]}
       >
@@ -90,6 +92,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     borderRadius: RADII.card,
   },
   compact: { minHeight: 46, borderRadius: RADII.field },
+  wide: { paddingHorizontal: 24 },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.primary, boxShadow: shadows.glow },
   secondary: { backgroundColor: colors.surfaceVariant },

@@ -6,10 +6,13 @@ const STACKING_FONT_SCALE = 1.3;
 /** Buttons of equal width side by side, or stacked under large text. */
 export function ButtonRow({ children, style }) {
   const isStacked = useWindowDimensions().fontScale > STACKING_FONT_SCALE;
-  if (isStacked) return <View style={[styles.column, style]}>{children}</View>;
+  // Both layouts have the same tree, so a change of text size keeps a button's open sheet.
   return (
-    <View style={[styles.row, style]}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    <View style={[isStacked ? styles.column : styles.row, style]}>
+      {Children.map(
+        children,
+        (child) => child && <View style={!isStacked && styles.cell}>{child}</View>,
+      )}
     </View>
   );
 }

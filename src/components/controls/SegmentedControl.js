@@ -24,6 +24,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
               <Text
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={1.5}
                 style={styles.label}
               >
                 {option.label}

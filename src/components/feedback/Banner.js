@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     marginTop: -6,
+    paddingVertical: 10,
     marginBottom: -12,
   },
   actionBeside: { marginTop: -13, marginBottom: -13 },

@@ -5,25 +5,26 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII } from '../../constants/theme';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useOverlayStore } from '../../stores/overlayStore';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../Text';
 
+const MARGIN = 10;
 const BASE_DURATION_MS = 3_000;
 const DURATION_PER_CHARACTER_MS = 50;
 const ACTION_DURATION_MS = 3_000;
 
-/** Shows the latest `showSnackbar` message above the tab bar or footer, or above a sheet. */
+/** Shows the latest `showSnackbar` message above every `useSnackbarInset`, or above a sheet. */
 export function SnackbarHost() {
   const styles = useStyles();
   const snackbar = useSnackbarStore((state) => state.snackbar);
   const hasOverlay = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
-  const top = useSafeAreaInsets().top + 8;
+  const insets = useSafeAreaInsets();
+  const top = insets.top + MARGIN;
   const bottomInset = useSnackbarStore((state) => state.bottomInset);
-  const bottom = Math.max(useTabBarInset() + 22, bottomInset + 10);
+  const bottom = Math.max(insets.bottom, bottomInset) + MARGIN;
 
   useEffect(() => hideSnackbar, []);
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH } from '../../constants/limits';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { FONT_FAMILIES, MAX_FIELD_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useBufferedText } from '../../hooks/useBufferedText';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../controls/IconButton';
@@ -30,7 +30,7 @@ export function SearchField({ value, onChangeText, placeholder, style, ...props 
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
         style={styles.input}
         {...props}
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { MAX_FIELD_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
@@ -23,6 +23,7 @@ export function SelectField({ label, isLabelHidden, value, placeholder, error, o
           variant="input"
           color={value ? 'onSurface' : 'caption'}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
           style={styles.boxText}
         >
           {text}
@@ -43,7 +44,12 @@ export function InlineSelect({ label, value, onPress, style }) {
       onPress={onPress}
       style={[styles.inline, style]}
     >
-      <Text variant="rowTitle" numberOfLines={2} style={styles.inlineText}>
+      <Text
+        variant="rowTitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+        style={styles.inlineText}
+      >
         {value}
       </Text>
       <Icon name="chevron-down" size={16} color="onSurfaceVariant" />

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 
-import { RADII, TEXT_STYLES } from '../../constants/theme';
+import { MAX_FIELD_FONT_SCALE, RADII, TEXT_STYLES } from '../../constants/theme';
 import { useBufferedText } from '../../hooks/useBufferedText';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { getFieldErrorMessage } from '../../i18n/errorMessage';
@@ -34,7 +34,7 @@ export function TextField({
         outlineColor={colors.outlineVariant}
         placeholderTextColor={colors.caption}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
         style={styles.input}
         outlineStyle={[styles.outline, Boolean(error) && styles.errorOutline]}
         contentStyle={props.multiline && styles.multiline}

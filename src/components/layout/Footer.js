@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '../../constants/theme';
+import { useMeasuredSnackbarInset } from '../../hooks/useSnackbarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 
 const PADDING = 12;
@@ -12,8 +13,9 @@ export function Footer({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(bottom, PADDING) + 4;
+  const measureInset = useMeasuredSnackbarInset();
   return (
-    <KeyboardStickyView offset={{ opened: paddingBottom - PADDING }}>
+    <KeyboardStickyView onLayout={measureInset} offset={{ opened: paddingBottom - PADDING }}>
       <View style={[styles.footer, { paddingBottom }]}>{children}</View>
     </KeyboardStickyView>
   );

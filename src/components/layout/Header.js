@@ -26,7 +26,7 @@ export function Header({ title, subtitle, isModal = false, onBack, backLabel, st
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}
@@ -44,7 +44,11 @@ export function TabHeader({ title, subtitle, children }) {
         <Text role="heading" variant="tabTitle">
           {title}
         </Text>
-        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        {Boolean(subtitle) && (
+          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -5,6 +5,9 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { IconTile } from './IconTile';
 
+export const ROW_TILE_SIZE = 42;
+export const ROW_GAP = 12;
+
 /**
  * A row with a title and subtitle. It starts with `leading` or a tile of `icon`. `trailing` is
  * inside the row's touch target; `action` is a control of its own beside it.
@@ -31,7 +34,7 @@ export function ListRow({
         {...(onPress && { onPress })}
         {...props}
       >
-        {icon ? <IconTile icon={icon} color={color} /> : leading}
+        {icon ? <IconTile icon={icon} size={ROW_TILE_SIZE} color={color} /> : leading}
         <View style={styles.texts}>
           <Text variant="rowTitle" color={color} numberOfLines={2}>
             {title}
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: ROW_GAP,
     paddingVertical: 11,
   },
   dense: { minHeight: 48, paddingVertical: 7 },

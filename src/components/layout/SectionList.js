@@ -9,15 +9,26 @@ const getRowType = (row) => (row.isHeading ? 'heading' : 'item');
 
 /**
  * A virtualized list that looks like one RowCard per section. Items of a section are adjacent and
- * have the same `getSectionKey(item)`. `renderHeading` takes the section's first item.
+ * have the same `getSectionKey(item)`. `renderHeading` takes the section's first item. `isPlain`
+ * omits the cards, for rows that need the full width.
  */
-export function SectionList({ items, getSectionKey, renderHeading, renderItem, ...props }) {
+export function SectionList({
+  items,
+  getSectionKey,
+  renderHeading,
+  renderItem,
+  isPlain = false,
+  ...props
+}) {
   const styles = useStyles();
 
   function renderRow({ item: { item, isHeading, isFirst, isLast } }) {
-    if (isHeading) return <View style={styles.heading}>{renderHeading(item)}</View>;
+    if (isHeading)
+      return (
+        <View style={[styles.heading, isPlain && styles.plainHeading]}>{renderHeading(item)}</View>
+      );
     return (
-      <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+      <View style={!isPlain && [styles.item, isFirst && styles.first, isLast && styles.last]}>
         {renderItem(item)}
         {!isLast && <Divider />}
       </View>
@@ -46,6 +57,7 @@ function createRows(items, getSectionKey) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   heading: { paddingTop: 18, paddingBottom: 8 },
+  plainHeading: { paddingBottom: 0 },
   item: {
     paddingHorizontal: 14,
     borderLeftWidth: 1,

@@ -34,7 +34,7 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
       {isSelecting && <CheckMark isChecked={isSelected} />}
       <PartThumbnail part={part} />
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={description ? 1 : 2}>
+        <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
         {description !== '' && (

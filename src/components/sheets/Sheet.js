@@ -31,7 +31,7 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[styles.container, { paddingTop: top + 24 }]}
+        style={[styles.container, { paddingTop: top + 8 }]}
       >
         <Animated.View
           entering={FadeIn}

@@ -7,6 +7,9 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CONTENT_KINDS } from './contentKinds';
 
+/** The most at which the three columns fit. */
+const MAX_FONT_SCALE = 1.3;
+
 /** How many of each kind of record the phone holds, beside `backupCounts` when given. */
 export function ContentTable({ phoneCounts, backupCounts }) {
   const { t } = useTranslation();
@@ -22,13 +25,15 @@ export function ContentTable({ phoneCounts, backupCounts }) {
     return (
       <View key={name} accessible role="group" aria-label={label} style={styles.row}>
         <Icon name={icon} size={18} color="onSurfaceVariant" />
-        <Text style={styles.kind}>{kind}</Text>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.kind}>
+          {kind}
+        </Text>
         {backup && (
-          <Text color="caption" style={styles.cell}>
+          <Text color="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cell}>
             {phone}
           </Text>
         )}
-        <Text variant="rowTitle" style={styles.cell}>
+        <Text variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cell}>
           {backup ?? phone}
         </Text>
       </View>
@@ -39,10 +44,10 @@ export function ContentTable({ phoneCounts, backupCounts }) {
     <RowCard>
       {backupCounts && (
         <View aria-hidden style={[styles.row, styles.headingRow]}>
-          <Text variant="caption" style={styles.cell}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cell}>
             {t('backup.contents.onPhone')}
           </Text>
-          <Text variant="label" style={styles.cell}>
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cell}>
             {t('backup.contents.inBackup')}
           </Text>
         </View>

@@ -27,7 +27,11 @@ export function BuildStep({ steps, stepIndex }) {
       </View>
       {/* The key starts each step scrolled to its top. */}
       <ScrollContent key={id}>
-        {text !== '' && <Text style={styles.text}>{text}</Text>}
+        {text !== '' && (
+          <Text maxFontSizeMultiplier={1.5} style={styles.text}>
+            {text}
+          </Text>
+        )}
         {photoPath && (
           <Touchable
             aria-label={t('build.steps.photo', { stepNumber })}

@@ -26,7 +26,6 @@ export function CategoryFormSheet({ category, onClose }) {
       icon: category?.icon ?? null,
       color: category?.color ?? null,
     },
-    mode: 'onTouched',
     resolver: zodResolver(formSchema),
   });
   const values = useWatch({ control: form.control });

@@ -24,7 +24,7 @@ export function StepIndicator({ step }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 8 },
   segment: { flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.outlineVariant },
   reached: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CloudList } from '../../components/cloud/CloudList';
 import { ConnectionBanner } from '../../components/cloud/ConnectionBanner';
@@ -12,6 +12,7 @@ import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../constants/theme';
 import { useLibraryProjects, useMatchedLines } from '../../hooks/useLibrary';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { ROUTES } from '../../navigation/routes';
 import { CARD_MARGIN, LibraryCard } from './LibraryCard';
@@ -29,12 +30,12 @@ const EMPTY_TILES = [
 
 export function LibraryScreen({ navigation }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const bottomInset = useTabBarInset();
   const [searchText, setSearchText] = useState('');
   const list = useLibraryProjects(searchText);
   const linesByCloudId = useMatchedLines(list.items);
-  const columnCount = Math.max(1, Math.floor(width / fontScale / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
 
   const openProject = useCallback(
     ({ cloudId }) => navigation.navigate(ROUTES.libraryProject, { cloudId }),

@@ -1,5 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,8 +11,8 @@ import { useDragToClose } from '../../components/sheets/useDragToClose';
 import { Text } from '../../components/Text';
 import { GUTTER, RADII } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useMeasuredSnackbarInset } from '../../hooks/useSnackbarInset';
 import { createStylesHook } from '../../hooks/useTheme';
-import { setSnackbarInset } from '../../stores/snackbarStore';
 
 /** Looks like a sheet, but has no scrim: the camera keeps reading while it is open. */
 export function ScanPanel({ leading, title, subtitle, footer, onClose, children }) {
@@ -21,22 +20,16 @@ export function ScanPanel({ leading, title, subtitle, footer, onClose, children 
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToClose(onClose);
-  const [height, setHeight] = useState(0);
 
   useBackHandler(onClose, useIsFocused());
 
   // The previous bag's Undo stays within reach, without covering this bag's controls.
-  useFocusEffect(
-    useCallback(() => {
-      setSnackbarInset(height);
-      return () => setSnackbarInset(0);
-    }, [height]),
-  );
+  const measureInset = useMeasuredSnackbarInset();
 
   return (
     <Animated.View entering={FadeInDown.duration(180)} style={styles.shrink}>
       <Animated.View
-        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        onLayout={measureInset}
         style={[styles.panel, { paddingBottom: bottom + 14 }, dragStyle]}
       >
         <GestureDetector gesture={dragGesture}>

@@ -35,7 +35,12 @@ export function Viewfinder({ session: { scan, addedBags, repeatLastBag } }) {
         <>
           <View style={[styles.frame, { width: frameSize, height: frameSize, marginTop }]} />
           <View style={styles.caption}>
-            <Text variant="secondary" color="onSurface" style={styles.captionText}>
+            <Text
+              variant="secondary"
+              color="onSurface"
+              maxFontSizeMultiplier={1.3}
+              style={styles.captionText}
+            >
               {caption}
             </Text>
           </View>

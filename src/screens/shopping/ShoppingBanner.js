@@ -25,10 +25,10 @@ export function ShoppingBanner({ style }) {
       style={[styles.banner, hasItems && styles.highlighted, style]}
     >
       <Icon name="cart-outline" color={color} />
-      <Text variant="rowTitle" color={color} style={styles.title}>
+      <Text variant="rowTitle" color={color} maxFontSizeMultiplier={1.4} style={styles.title}>
         {t('shopping.title')}
       </Text>
-      <Text variant="label" color={color} style={styles.count}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.count}>
         {hasItems ? t('shopping.toBuy', { count: summary.itemCount }) : t('shopping.empty.title')}
       </Text>
       <Icon name="chevron-forward" size={18} color={color} />

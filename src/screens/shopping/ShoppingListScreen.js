@@ -80,6 +80,7 @@ export function ShoppingListScreen() {
       <QueryContent query={query}>
         {(items) => (
           <SectionList
+            isPlain
             items={items}
             pagedQuery={query}
             getSectionKey={getShoppingSection}

@@ -81,7 +81,7 @@ test('a line that is bought and counted in leaves the list', async () => {
 test('Undo brings a free-text line back after its row has gone', async () => {
   await saveProject(database, { title: 'Synth', lines: [{ description: 'Knob', requiredQty: 2 }] });
   await openShoppingList();
-  await pressButton('Add to stock: Knob');
+  await pressButton(/2 × Knob/);
   await pressButton('Add 2');
   await screen.findByRole('heading', { name: 'Nothing to buy' });
 
@@ -97,7 +97,7 @@ test('a confirmed possible match takes the stock into its usual bin', async () =
     lines: [{ partNumber: 'NE555P', requiredQty: 2 }],
   });
   await openShoppingList();
-  await pressButton('Add to stock: NE555P');
+  await pressButton(/2 × NE555P/);
 
   await pressRadio(/TI NE555P/);
   await pressButton('Add 2');

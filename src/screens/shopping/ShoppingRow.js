@@ -1,65 +1,72 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '../../components/controls/Button';
-import { ListRow } from '../../components/layout/ListRow';
+import { Icon } from '../../components/Icon';
+import { ButtonListRow } from '../../components/layout/ButtonListRow';
+import { ROW_TILE_SIZE } from '../../components/layout/ListRow';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { FindAtRetailerButton } from '../../components/retailer/FindAtRetailerButton';
 import { Text } from '../../components/Text';
+import { RADII } from '../../constants/theme';
 import { getPartTitle } from '../../domain/part';
-import { ROUTES } from '../../navigation/routes';
+import { createStylesHook } from '../../hooks/useTheme';
 import { showRestockSheet } from '../../stores/restockStore';
 
-/** `item` is a ShoppingItem. */
+/** `item` is a ShoppingItem. Pressing the row adds it to stock, as the "+" on its picture says. */
 export const ShoppingRow = memo(function ShoppingRow({ item }) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { part, partId, partNumber, description, quantity, projectCount, projectTitle } = item;
-  const name = getPartTitle(item);
+  const { part, partNumber, description, quantity } = item;
 
-  return (
-    <View style={styles.row}>
-      <ListRow
-        leading={<PartThumbnail part={part} size={42} />}
-        title={t('shopping.item', { quantity, name })}
-        onPress={part ? () => navigation.navigate(ROUTES.partDetail, { partId }) : undefined}
-      >
-        {partNumber !== '' && description !== '' && (
-          <Text variant="secondary" numberOfLines={1}>
-            {description}
-          </Text>
-        )}
-        {part && <Text variant="caption">{describeStock(t, item)}</Text>}
-        {projectCount > 0 && (
-          <Text variant="caption" numberOfLines={1}>
-            {t('shopping.neededBy', { count: projectCount, title: projectTitle })}
-          </Text>
-        )}
-      </ListRow>
-      <View style={styles.actions}>
-        <FindAtRetailerButton purchase={item} style={styles.action} />
-        <Button
-          variant="outline"
-          label={t('retailer.restock.action')}
-          aria-label={t('retailer.restock.actionForPart', { part: name })}
-          onPress={() => showRestockSheet(item)}
-          style={styles.action}
-        />
+  const thumbnail = (
+    <View>
+      <PartThumbnail part={part} size={ROW_TILE_SIZE} />
+      <View style={styles.addBadge}>
+        <Icon name="add" size={14} color="onPrimary" />
       </View>
     </View>
   );
+
+  return (
+    <ButtonListRow
+      leading={thumbnail}
+      title={t('shopping.item', { quantity, name: getPartTitle(item) })}
+      button={<FindAtRetailerButton purchase={item} />}
+      accessibilityHint={t('retailer.restock.action')}
+      onPress={() => showRestockSheet(item)}
+    >
+      {partNumber !== '' && description !== '' && (
+        <Text variant="secondary" numberOfLines={1}>
+          {description}
+        </Text>
+      )}
+      <Text variant="caption" numberOfLines={2}>
+        {describeReason(t, item)}
+      </Text>
+    </ButtonListRow>
+  );
 });
 
-function describeStock(t, { part, requiredQty }) {
+function describeReason(t, { part, requiredQty, projectCount, projectTitle }) {
+  if (!part) return t('shopping.neededBy', { count: projectCount, title: projectTitle });
   const quantities = { onHand: part.totalQuantity, requiredQty, minimum: part.minimumQuantity };
   if (requiredQty === 0) return t('shopping.reasons.minimum', quantities);
   return t(`shopping.reasons.${part.minimumQuantity ? 'both' : 'projects'}`, quantities);
 }
 
-const styles = StyleSheet.create({
-  row: { paddingBottom: 7 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -6 },
-  action: { flexGrow: 1 },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  addBadge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { createDescriptionReader } from '../../../domain/csv/cells';
+import { useScaledWindowSize } from '../../../hooks/useScaledWindowSize';
 import { formatSample, getColumnName } from './columnTexts';
 
 /** In points at the normal font size. Narrower, the field's name stands above its columns. */
@@ -12,8 +13,8 @@ const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 export function MappingRow({ field, table, columnIndexes, onPress }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const { width } = useScaledWindowSize();
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH;
   const isMapped = columnIndexes.length > 0;
   const label = t(`parts.fields.${field}`);
   const value = isMapped

@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/controls/Chip';
+import { FieldRow } from '../../../components/fields/FieldRow';
 import { FormTextField } from '../../../components/fields/TextField';
 import { useBrandSuggestions } from '../../../hooks/useParts';
 
@@ -19,7 +20,7 @@ export function IdentityFields({ form }) {
 
   return (
     <>
-      <View style={styles.row}>
+      <FieldRow>
         <FormTextField
           control={control}
           name="partNumber"
@@ -30,7 +31,6 @@ export function IdentityFields({ form }) {
           submitBehavior="submit"
           onBlur={revalidateDescription}
           onSubmitEditing={() => form.setFocus('brand')}
-          style={styles.cell}
         />
         <FormTextField
           control={control}
@@ -41,9 +41,8 @@ export function IdentityFields({ form }) {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('description')}
-          style={styles.cell}
         />
-      </View>
+      </FieldRow>
       {brandSuggestions.length > 0 && (
         <ScrollView
           horizontal
@@ -74,8 +73,6 @@ export function IdentityFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  cell: { flex: 1 },
   suggestions: { flexGrow: 0, marginVertical: -8 },
   suggestionRow: { gap: 8 },
 });

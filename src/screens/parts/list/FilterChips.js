@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/controls/Chip';
-import { GUTTER } from '../../../constants/theme';
+import { GUTTER, MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useCategory } from '../../../hooks/useCategories';
 import { usePartFacets } from '../../../hooks/usePartList';
 
@@ -54,7 +54,8 @@ const ChipList = memo(function ChipList({ facets, selectedCategory, value, onCha
       horizontal
       role="radiogroup"
       aria-label={t('parts.filters.label')}
-      data={chips}
+      // Alone, All filters nothing. The row keeps its height, so the list does not jump.
+      data={chips.length > 1 ? chips : []}
       extraData={selectedKey}
       renderItem={({ item }) => (
         <Chip
@@ -73,5 +74,5 @@ const ChipList = memo(function ChipList({ facets, selectedCategory, value, onCha
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 8, paddingHorizontal: GUTTER },
+  content: { minHeight: MIN_TOUCH_SIZE, gap: 8, paddingHorizontal: GUTTER },
 });

@@ -1,24 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { GUTTER } from '../../../constants/theme';
+import { useMeasuredSnackbarInset } from '../../../hooks/useSnackbarInset';
 
 /** Pinned under a list. A `limitMessage` takes its place when the list is full. */
 export function AddItemButton({ label, limitMessage, onPress }) {
-  if (limitMessage) return <Banner message={limitMessage} style={styles.position} />;
+  const measureInset = useMeasuredSnackbarInset();
   return (
-    <Button
-      isCompact
-      variant="secondary"
-      icon="add"
-      label={label}
-      onPress={onPress}
-      style={styles.position}
-    />
+    <View onLayout={measureInset} style={styles.container}>
+      {limitMessage ? (
+        <Banner message={limitMessage} />
+      ) : (
+        <Button isCompact variant="secondary" icon="add" label={label} onPress={onPress} />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { marginHorizontal: GUTTER, marginVertical: 10 },
+  container: { paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/feedback/Banner';
+import { FieldRow } from '../../../components/fields/FieldRow';
 import { StepperField } from '../../../components/fields/StepperField';
 import { FormTextField } from '../../../components/fields/TextField';
 import { getPartTitle } from '../../../domain/part';
@@ -19,7 +19,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
   const form = useForm({ defaultValues: line, resolver: zodResolver(projectLineSchema) });
   const { control, setFocus } = form;
   const isLinked = line.partId !== null;
-  const codeProps = { autoCorrect: false, returnKeyType: 'next', style: styles.column };
+  const codeProps = { autoCorrect: false, returnKeyType: 'next' };
 
   return (
     <FormSheet
@@ -41,7 +41,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
             returnKeyType="next"
             onSubmitEditing={() => setFocus('partNumber')}
           />
-          <View style={styles.columns}>
+          <FieldRow>
             <FormTextField
               {...codeProps}
               control={control}
@@ -60,7 +60,7 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
               autoCapitalize="words"
               returnKeyType="done"
             />
-          </View>
+          </FieldRow>
         </>
       )}
       <Controller
@@ -82,8 +82,3 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 14 },
-  column: { flexGrow: 1, flexBasis: 130 },
-});

@@ -25,7 +25,7 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
     >
       <ProjectThumbnail project={project} size={88} />
       <View style={styles.texts}>
-        <Text variant="button" numberOfLines={2}>
+        <Text variant="button" numberOfLines={3}>
           {project.title}
         </Text>
         <Text variant="caption">{counts.join(' · ')}</Text>

@@ -12,9 +12,6 @@ const FILE_SIGNATURES = [
   { code: 'import.imageFile', pattern: /^(\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF|\0\0\0.ftyp)/s },
   { code: 'import.pdfFile', pattern: /^%PDF-/ },
 ];
-const SAMPLE_LENGTH = 1024;
-const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F]/g;
-const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 
 export function assertFileSize(byteCount) {
   if (byteCount > MAX_FILE_MEGABYTES * 1024 * 1024) {
@@ -32,13 +29,8 @@ function assertTextFile(bytes, text) {
   if (signature) {
     throw new DomainError(signature.code, `file starts with the signature ${signature.pattern}`);
   }
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const controlCount = sample.match(CONTROL_CHARACTERS)?.length ?? 0;
-  if (controlCount > sample.length * MAX_CONTROL_CHARACTER_RATIO) {
-    throw new DomainError(
-      'import.binaryFile',
-      `${controlCount} of the first ${sample.length} characters are control characters`,
-    );
+  if (text.split('\n', 1)[0].includes('\0')) {
+    throw new DomainError('import.binaryFile', 'the first line contains a NUL character');
   }
 }
 

@@ -15,24 +15,9 @@ const NUMBER_FORMATS = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
 };
 
-const FULL_WIDTH_DIGITS = /[０-９]+/g;
-const SCIENTIFIC_NUMBER = /^(\d)[.,](\d+)e\+?(\d+)$/;
-
-// "1.200E+03" shows all its digits. "1.2E+03" may be a rounded 1249, so it stays unreadable.
-function expandExponent(text, integerDigit, fractionDigits, exponent) {
-  const length = Number(exponent);
-  if (length > fractionDigits.length) return text;
-  return `${integerDigit}${fractionDigits.slice(0, length)}.${fractionDigits.slice(length)}0000`;
-}
-
 function splitQuantityCell(cell) {
   if (cell.length > MAX_CELL_LENGTH) return null;
-  const text = cell
-    .trim()
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(FULL_WIDTH_DIGITS, (digits) => digits.normalize('NFKC'))
-    .replace(SCIENTIFIC_NUMBER, expandExponent);
+  const text = cell.trim().toLowerCase().replace(/\s+/g, ' ');
   const match = QUANTITY_CELL.exec(text);
   if (!match) return null;
   const [, sign, digits, unit] = match;

@@ -65,6 +65,15 @@ describe('matching', () => {
     expect(getOutcomes(rows)).toEqual(['new', 'new']);
   });
 
+  test.each(['TBD', '?', 'Generic', 'none', '-- mixed values --'])(
+    'different rows whose part number is "%s" stay apart',
+    async (partNumber) => {
+      const rows = await planRows(`MPN,Value\n${partNumber},10k\n${partNumber},100nF`);
+
+      expect(getOutcomes(rows)).toEqual(['new', 'new']);
+    },
+  );
+
   test('two different rows with no part number never add to one existing part', async () => {
     await savePart(services.database, { description: 'Nut' });
 
@@ -92,6 +101,15 @@ describe('matching', () => {
 
     expect(getOutcomes(rows)).toEqual(['new']);
   });
+});
+
+test.each([
+  [false, 500],
+  [true, 2],
+])('with isPartsList %s, stock 500 and 2 needed read as %i', async (isPartsList, quantity) => {
+  const rows = await planRows('MPN,In stock,Qty needed\nX1,500,2', { isPartsList });
+
+  expect(rows).toMatchObject([{ quantity }]);
 });
 
 describe('a parts list', () => {

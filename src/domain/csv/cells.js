@@ -1,8 +1,8 @@
 import { MAX_PART_TEXT_LENGTH } from '../../constants/limits';
 import { classifyHeader } from './classifyHeader';
 
-// Also ruled lines, and the code fence around a table copied from a chat.
-const PLACEHOLDER = /^(~|[-–—=_]+|-na-|#?n\/a|null|```\w*)$/i;
+// Also ruled lines, KiCad's mark for a group whose members differ, and a chat's code fence.
+const PLACEHOLDER = /^(~|[-–—=_]+|\?+|-na-|#?n\/a|null|-- mixed values --|```\w*)$/i;
 // Shops write ="0603" so that Excel keeps the leading zero.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 // KiCad's footprints are "Library:Name", and the library would crowd out the name in a list.

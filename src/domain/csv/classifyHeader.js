@@ -5,8 +5,8 @@ const MAX_HEADER_LENGTH = 60;
 const MAX_KEYWORD_HEADER_WORD_COUNT = 4;
 const KEYWORD_RANK = Number.MAX_SAFE_INTEGER;
 const STOP_WORDS = new Set(['d', 'de', 'del', 'des', 'du', 'la', 'of', 's']);
-// A unit, as in "Length (mm)", or Altium's first choice, as in "Manufacturer 1".
-const QUALIFIER = /\([^)]*\)|\[[^\]]*\]|(?<=^(?:manufacturer|supplier).*)\b1$/gi;
+// A unit, as in "Length (mm)", or the first of several, as in "Manufacturer 1" and "Quantity 1".
+const QUALIFIER = /\([^)]*\)|\[[^\]]*\]|(?<=(?:manufacturer|supplier|quantity).*)\b1$/gi;
 
 function splitWords(text) {
   return normalizeSearchText(text)
@@ -53,9 +53,14 @@ function findByKeyword(header) {
 export function classifyHeader(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return null;
   indexes ??= { names: indexNames(HEADER_NAMES), keywords: indexNames(HEADER_KEYWORDS) };
+  const name = header.replace(QUALIFIER, '');
+  // "Value/Type" offers alternatives, of which the first decides.
+  const [firstAlternative] = name.split('/');
   return (
     indexes.names.get(toKey(header)) ??
-    indexes.names.get(toKey(header.replace(QUALIFIER, ''))) ??
-    findByKeyword(header)
+    indexes.names.get(toKey(name)) ??
+    findByKeyword(name) ??
+    indexes.names.get(toKey(firstAlternative)) ??
+    null
   );
 }

@@ -7,7 +7,7 @@ const PARTS_LIST_FIELDS = ['partNumber', 'brand', 'description', 'quantity'];
 
 // A project's parts list maps fewer fields.
 function suggestSettings(table, isPartsList) {
-  const entries = Object.entries(suggestMapping(table)).filter(
+  const entries = Object.entries(suggestMapping(table, { isPartsList })).filter(
     ([field]) => !isPartsList || PARTS_LIST_FIELDS.includes(field),
   );
   return {

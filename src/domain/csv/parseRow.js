@@ -21,6 +21,9 @@ import { parseQuantity } from './parseQuantity';
 
 const TOTAL_LABEL =
   /^(sub-? ?total|(grand )?totals?|sum|summe|zwischensumme|gesamt(summe)?|sous-total):?$/i;
+// Taken as a part number, such a word would merge all the rows that carry it.
+const PART_NUMBER_PLACEHOLDER =
+  /^(tb[acd]|todo|n\.?a\.?|none|no|x+|0|unknown|generic|any|various|custom|dn[fip]|keine?|unbekannt|aucune?|inconnue?|générique|ninguno|genérico)$/i;
 const NOT_FITTED_MARK = /(^|[\s([])(DNP|DNF|do not (populate|place|fit))($|[\s)\]])/i;
 const NEGATIVE_ANSWER = /^(0|n|no|nein|non|false|falsch|faux|falso)$/i;
 const AFFIRMATIVE_FITTED_ANSWER = /^(fit|fitted|populate|populated)$/i;
@@ -91,7 +94,7 @@ export function createRowParser({ headers }, options) {
     const getCell = (field) => cells[mapping[field]?.[0]] ?? '';
     const fields = {
       brand: getCell('brand'),
-      partNumber: getCell('partNumber'),
+      partNumber: getCell('partNumber').replace(PART_NUMBER_PLACEHOLDER, ''),
       description: readDescription(cells),
       datasheetUrl: getCell('datasheet'),
     };

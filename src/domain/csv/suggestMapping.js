@@ -10,6 +10,8 @@ const PART_NUMBER = /^(?=.*\d)\S{3,}$/;
 const WEB_ADDRESS = /^https?:\/\//i;
 const CURRENCY_SYMBOL = /[$€£¥]/;
 const INTEGER = /^\d+$/;
+const NUMBER = /^[\d.,]+$/;
+const DIGIT = /\d/;
 const LETTER = /[a-zÀ-ÿ]/i;
 const ATTRIBUTE_KINDS = ['size', 'length', 'color'];
 
@@ -36,6 +38,10 @@ function resolveKind(column, rowCount) {
     case 'part':
       if (isMostly(column, DESIGNATOR)) return 'designator';
       return isLineIndex(column) ? 'other' : column.kind;
+    case 'unknown':
+      return isMostly(column, DESIGNATOR) || isMostly(column, WEB_ADDRESS) ? 'other' : column.kind;
+    case 'requiredQuantity':
+      return isMostly(column, DIGIT) ? column.kind : 'other';
     case 'nameOrCount':
       return isMostly(column, INTEGER) ? 'quantity' : 'name';
     case 'partNumber':
@@ -66,52 +72,81 @@ function describeColumns({ headers, rows }) {
     .sort((a, b) => a.rank - b.rank || a.index - b.index);
 }
 
-const findColumn = (columns, kind) => columns.find((column) => column.kind === kind);
+/** Returns the preferred column of the first of `kinds` that the file has. */
+function findColumn(columns, ...kinds) {
+  return kinds.map((kind) => columns.find((column) => column.kind === kind)).find(Boolean);
+}
+
+// A file that merges several libraries or shops has such columns twice, one nearly empty.
+function findFullestColumn(columns, kind) {
+  const candidates = columns.filter((column) => column.kind === kind);
+  return candidates.sort((a, b) => b.values.length - a.values.length)[0];
+}
+
+const sortByIndex = (columns) => columns.filter(Boolean).sort((a, b) => a.index - b.index);
 
 function selectPartNumberColumn(columns) {
-  const isDescribed = Boolean(findColumn(columns, 'description') ?? findColumn(columns, 'name'));
+  const isDescribed = Boolean(findColumn(columns, 'description', 'name'));
   const guessedColumn = columns.find(
     (column) => ['reference', 'part'].includes(column.kind) && hasPartNumbers(column),
   );
   return (
-    findColumn(columns, 'manufacturerPartNumber') ??
+    findFullestColumn(columns, 'manufacturerPartNumber') ??
     findColumn(columns, 'partNumber') ??
     (isDescribed ? guessedColumn : undefined) ??
     findColumn(columns, 'sku')
   );
 }
 
-function selectDescriptionColumns(columns, partNumberColumn, rowCount) {
-  const description = findColumn(columns, 'description');
-  const isBom = Boolean(findColumn(columns, 'designator') ?? findColumn(columns, 'package'));
-  const value =
-    findColumn(columns, 'value') ?? (isBom ? findColumn(columns, 'comment') : undefined);
-  const isIdentified = Boolean(partNumberColumn && description);
-  const name =
-    isIdentified && value
-      ? undefined
-      : (findColumn(columns, 'name') ?? findColumn(columns, 'part'));
-  // Rows that lack the manufacturer's number keep the list's own number in their description.
-  const hasUnnumberedRows =
-    (partNumberColumn?.values.length ?? 0) < rowCount * MIN_NUMBERED_ROW_RATIO;
-  const ownNumber =
-    hasUnnumberedRows && !name && !value
-      ? (findColumn(columns, 'partNumber') ?? findColumn(columns, 'reference'))
-      : undefined;
-  // A craft list often names its first column after the material: "Yarn", "Fabric", "Beads".
+/** In a BOM, "Comment" holds the value of the rows that have no other. */
+function selectValueColumns(columns, rowCount) {
+  const value = findColumn(columns, 'value');
+  const isBom = Boolean(findColumn(columns, 'designator', 'package'));
+  const needsComment = isBom && value?.values.length !== rowCount;
+  return sortByIndex([value, needsComment && findColumn(columns, 'comment')]);
+}
+
+/** A typed list often starts with a column named after its subject: "Yarn", "Beads", "Type". */
+function findSubjectColumn(columns, laterColumns) {
+  const leadingColumns = sortByIndex(columns).filter((column) =>
+    laterColumns.every(({ index }) => index > column.index),
+  );
+  return (
+    leadingColumns.find((column) => column.kind === 'unknown' && isMostly(column, LETTER)) ??
+    findColumn(leadingColumns, 'detail')
+  );
+}
+
+function selectDescriptionColumns(columns, partNumber, rowCount) {
+  const description = findFullestColumn(columns, 'description');
+  const values = selectValueColumns(columns, rowCount);
+  const isIdentified = Boolean(partNumber && description);
+  const name = findColumn(columns, 'name', 'part', ...(description ? [] : ['partType']));
   const subject =
-    name || value || description
-      ? undefined
-      : columns.find((column) => column.kind === 'unknown' && isMostly(column, LETTER));
+    !name && !isIdentified && findSubjectColumn(columns, sortByIndex([description, ...values]));
+  // Beside a part number, description and value, "Name" is a schematic library's name.
+  const isNameRedundant = isIdentified && values.length > 0;
+  // Rows that lack the manufacturer's number keep the list's own number in their description.
+  const lacksNumbers =
+    partNumber?.kind === 'sku' ||
+    (partNumber?.values.length ?? 0) < rowCount * MIN_NUMBERED_ROW_RATIO;
+  const ownNumber =
+    lacksNumbers && !name && values.length === 0 && findColumn(columns, 'partNumber', 'reference');
 
   const attributeKinds = isIdentified ? ATTRIBUTE_KINDS : [...ATTRIBUTE_KINDS, 'detail'];
   const attributes = columns.filter((column) => attributeKinds.includes(column.kind));
-  const sortByIndex = (list) => list.filter(Boolean).sort((a, b) => a.index - b.index);
-  return [
-    ...sortByIndex([subject, name, value]),
+  const selectedColumns = new Set([
+    ...sortByIndex([subject, !isNameRedundant && name, ...values]),
     ...sortByIndex([description, ownNumber]),
     ...sortByIndex([findColumn(columns, 'package'), ...attributes]),
-  ];
+  ]);
+  return [...selectedColumns].flatMap((column) => [column, ...findUnitColumns(columns, column)]);
+}
+
+/** A unit belongs to the number on its left: "100" and "nF". */
+function findUnitColumns(columns, column) {
+  if (!isMostly(column, NUMBER)) return [];
+  return columns.filter(({ kind, index }) => kind === 'unit' && index === column.index + 1);
 }
 
 /**
@@ -119,20 +154,26 @@ function selectDescriptionColumns(columns, partNumberColumn, rowCount) {
  *
  * @returns {Record<string, number[]>} Column indexes by field. Only `description` takes several.
  */
-export function suggestMapping(table) {
+export function suggestMapping(table, { isPartsList = false } = {}) {
   const columns = describeColumns(table);
   const partNumber = selectPartNumberColumn(columns);
-  const otherColumns = columns.filter((column) => column !== partNumber);
+  const descriptions = selectDescriptionColumns(
+    columns.filter((column) => column !== partNumber),
+    partNumber,
+    table.rows.length,
+  );
+  const otherColumns = columns.filter((column) => !descriptions.includes(column));
+  const quantity = isPartsList
+    ? findColumn(columns, 'requiredQuantity', 'quantity')
+    : findColumn(columns, 'quantity', 'requiredQuantity');
   const toIndexes = (column) => (column ? [column.index] : []);
   return {
     partNumber: toIndexes(partNumber),
-    brand: toIndexes(findColumn(columns, 'brand')),
-    description: selectDescriptionColumns(otherColumns, partNumber, table.rows.length).flatMap(
-      toIndexes,
-    ),
-    quantity: toIndexes(findColumn(columns, 'quantity')),
-    category: toIndexes(findColumn(columns, 'category')),
-    datasheet: toIndexes(findColumn(columns, 'datasheet')),
+    brand: toIndexes(findFullestColumn(columns, 'brand')),
+    description: descriptions.flatMap(toIndexes),
+    quantity: toIndexes(quantity),
+    category: toIndexes(findColumn(otherColumns, 'category', 'partType')),
+    datasheet: toIndexes(findFullestColumn(columns, 'datasheet')),
     bin: toIndexes(findColumn(columns, 'bin')),
   };
 }

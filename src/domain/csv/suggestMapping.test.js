@@ -136,6 +136,54 @@ test.each([
     'NE555;Minuterie;4',
     { partNumber: 'Référence', description: 'Désignation', quantity: 'Nombre' },
   ],
+  [
+    'DigiKey BOM',
+    'Manufacturer Part Number,Quantity 1,Quantity 2',
+    'NE555P,2,0',
+    { partNumber: 'Manufacturer Part Number', quantity: 'Quantity 1' },
+  ],
+  [
+    'Farnell order',
+    'Order Code,Mftr. Part No,Total Qty',
+    '3006909,NE555P,10',
+    { partNumber: 'Mftr. Part No', quantity: 'Total Qty' },
+  ],
+  [
+    'Spanish KiCad board',
+    'Id;Identificador;Huella;Cantidad;Identificación',
+    '1;C1,C2;C_0603;2;100nF',
+    { description: 'Identificación + Huella', quantity: 'Cantidad' },
+  ],
+  [
+    'Fritzing',
+    'Label;Value;Part Type;Package',
+    'R1;220;Resistor;THT',
+    { description: 'Value + Part Type + Package' },
+  ],
+  [
+    'InvenTree',
+    'Name,Category,Category Name,Location,Location Name',
+    'Timer,5,ICs,7,Reel 1',
+    { description: 'Name', category: 'Category Name', bin: 'Location Name' },
+  ],
+  [
+    'marketplace order',
+    'Store Name,Product Title,Variation',
+    'Acme Store,LED 5mm,Red',
+    { description: 'Product Title + Variation' },
+  ],
+  [
+    'hand-typed German',
+    'Bauteilname;Wert/Typ;Einheit;Anzahl',
+    'Elko;100;µF;5',
+    { description: 'Bauteilname + Wert/Typ + Einheit', quantity: 'Anzahl' },
+  ],
+  [
+    'embroidery floss',
+    'DMC,Name,# needed',
+    '310,Black,3',
+    { description: 'Name + DMC', quantity: '# needed' },
+  ],
 ])('a %s list is mapped', async (_, header, row, expectedHeaders) => {
   expect(await suggestHeaders(header, row)).toEqual(expectedHeaders);
 });
@@ -162,4 +210,48 @@ test('a datasheet column that holds no links is not suggested', async () => {
   const headers = await suggestHeaders('MPN,Datasheet', 'X1,yes', 'X2,no');
 
   expect(headers).toEqual({ partNumber: 'MPN' });
+});
+
+test('of two description columns the fuller one is suggested', async () => {
+  const headers = await suggestHeaders(
+    'MPN,Part Description,Description',
+    'X1,Timer,',
+    'X2,LED,red',
+  );
+
+  expect(headers.description).toBe('Part Description');
+});
+
+test('the comment describes the rows of a BOM that have no value', async () => {
+  const headers = await suggestHeaders('Comment,Footprint,Value', '10k,0603,10k', 'LM358,SOP-8,');
+
+  expect(headers.description).toBe('Comment + Value + Footprint');
+});
+
+test('designators under an unknown name do not describe the parts', async () => {
+  const headers = await suggestHeaders('Posizione,Valor,Qty', 'R1,10k,1');
+
+  expect(headers.description).toBe('Valor');
+});
+
+test("a list's own number is described when the part number is a shop's", async () => {
+  const headers = await suggestHeaders('LCSC,Ref,Desc', 'C7593,NE555,Timer', 'C7593,NE555,Clock');
+
+  expect(headers).toEqual({ partNumber: 'LCSC', description: 'Ref + Desc' });
+});
+
+test('a type that precedes the value starts the description', async () => {
+  const headers = await suggestHeaders('Type,Value,Voltage', 'Ceramic,100nF,50V');
+
+  expect(headers.description).toBe('Type + Value + Voltage');
+});
+
+test('the part type of a described part is its category', async () => {
+  const headers = await suggestHeaders('Part Type,Description', 'Resistor,10k');
+
+  expect(headers).toEqual({ description: 'Description', category: 'Part Type' });
+});
+
+test("a quantity's unit is not part of the description", async () => {
+  expect((await suggestHeaders('Name,Unit,Qty', 'Nut,pcs,4')).description).toBe('Name');
 });

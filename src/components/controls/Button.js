@@ -87,7 +87,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   block: {
     flexGrow: 1,
     minHeight: 54,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: RADII.card,
   },

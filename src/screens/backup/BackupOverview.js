@@ -44,14 +44,12 @@ export function BackupOverview({ notices, isPicking, onBackUp, onPickFile }) {
         <ButtonRow>
           <Button
             variant={isEmpty ? 'primary' : 'secondary'}
-            icon="folder-open-outline"
             label={t('backup.overview.restore')}
             isLoading={isPicking}
             onPress={onPickFile}
           />
           <Button
             variant={isEmpty ? 'secondary' : 'primary'}
-            icon="share-outline"
             label={t('backup.overview.backUp')}
             onPress={onBackUp}
           />

@@ -108,7 +108,7 @@ export function insertBackupRows(database, table, rows) {
 }
 
 /** Runs `work` in a transaction that is always rolled back, and returns its result. */
-export async function runTrialTransaction(database, work) {
+export async function runRolledBackTransaction(database, work) {
   const rollbackSignal = new Error('trial transaction completed');
   let result;
   try {

@@ -27,7 +27,7 @@ export function createDatabase(connection, createId) {
   };
 
   let queueTail = Promise.resolve();
-  function enqueue(task) {
+  function enqueueTask(task) {
     const result = queueTail.then(task);
     queueTail = result.catch(() => {});
     return result;
@@ -48,10 +48,10 @@ export function createDatabase(connection, createId) {
 
   return {
     createId,
-    execute: (sql) => enqueue(() => transaction.execute(sql)),
-    run: (sql, params) => enqueue(() => transaction.run(sql, params)),
-    getAll: (sql, params) => enqueue(() => transaction.getAll(sql, params)),
-    getFirst: (sql, params) => enqueue(() => transaction.getFirst(sql, params)),
-    transaction: (work) => enqueue(() => runTransaction(work)),
+    execute: (sql) => enqueueTask(() => transaction.execute(sql)),
+    run: (sql, params) => enqueueTask(() => transaction.run(sql, params)),
+    getAll: (sql, params) => enqueueTask(() => transaction.getAll(sql, params)),
+    getFirst: (sql, params) => enqueueTask(() => transaction.getFirst(sql, params)),
+    transaction: (work) => enqueueTask(() => runTransaction(work)),
   };
 }

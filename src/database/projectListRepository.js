@@ -1,6 +1,6 @@
 import { splitSearchWords } from '../domain/text';
 
-export const PROJECT_PAGE_SIZE = 20;
+const PROJECT_PAGE_SIZE = 20;
 
 /** A project without a photo is pictured by the category of its first categorised part. */
 const selectFirstCategory = (column) => `(

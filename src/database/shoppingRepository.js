@@ -12,7 +12,7 @@ import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS } from './partRepository';
  * @property {string | null} projectTitle Of one of those projects.
  */
 
-export const SHOPPING_PAGE_SIZE = 100;
+const SHOPPING_PAGE_SIZE = 100;
 
 const LISTED_LINES = `project JOIN project_line AS line
   ON line.project_id = project.id AND project.is_on_shopping_list`;

@@ -31,7 +31,7 @@ export function findQuantityProblem(quantity) {
  *
  * @param {{ reason: string, delta: number }[]} movements Oldest first, without undone operations.
  */
-export function calculateWaitingQuantity(movements) {
+export function calculateUnsortedImportQuantity(movements) {
   return movements
     .filter(({ reason, delta }) => reason === 'import' || delta < 0)
     .reduce((quantity, { delta }) => Math.max(0, quantity + delta), 0);
@@ -48,18 +48,18 @@ export function planBagIntake({ label, lookup, edits, unsortedBin }) {
   const partId = edits.partId === undefined ? lookup.partId : edits.partId;
   const part = lookup.parts.find(({ id }) => id === partId) ?? null;
   const quantity = edits.quantity ?? (findQuantityProblem(label.quantity) ? 1 : label.quantity);
-  const isMove = part?.waitingQuantity > 0 && (edits.isMove ?? true);
-  const bin = edits.bin ?? findOwnBin(part) ?? lookup.lastBin ?? unsortedBin;
+  const isMove = part?.unsortedImportQuantity > 0 && (edits.isMove ?? true);
+  const bin = edits.bin ?? findSortedBin(part) ?? lookup.lastBin ?? unsortedBin;
   return {
     part,
     bin: isMove && bin.id === unsortedBin.id ? null : bin,
     quantity,
     isMove,
-    movedQuantity: isMove ? Math.min(quantity, part.waitingQuantity) : 0,
+    movedQuantity: isMove ? Math.min(quantity, part.unsortedImportQuantity) : 0,
   };
 }
 
 /** Unsorted is no part's own bin. */
-function findOwnBin(part) {
+function findSortedBin(part) {
   return part?.stock.some((entry) => !entry.isUnsorted) ? part.usualBin : null;
 }

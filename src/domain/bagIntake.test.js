@@ -1,4 +1,4 @@
-import { calculateWaitingQuantity, matchBagLabel, planBagIntake } from './bagIntake';
+import { calculateUnsortedImportQuantity, matchBagLabel, planBagIntake } from './bagIntake';
 import { createPartIndex } from './matching';
 
 describe('matchBagLabel', () => {
@@ -53,7 +53,7 @@ test.each([
 ])('waiting stock: %s', (_name, entries, expected) => {
   const movements = entries.map(([reason, delta]) => ({ reason, delta }));
 
-  expect(calculateWaitingQuantity(movements)).toBe(expected);
+  expect(calculateUnsortedImportQuantity(movements)).toBe(expected);
 });
 
 describe('planBagIntake', () => {
@@ -64,13 +64,13 @@ describe('planBagIntake', () => {
     id: 'part',
     stock: [{ isUnsorted: 0 }],
     usualBin: ownBin,
-    waitingQuantity: 0,
+    unsortedImportQuantity: 0,
   };
-  const waitingPart = {
+  const importedPart = {
     id: 'part',
     stock: [{ isUnsorted: 1 }],
     usualBin: unsortedBin,
-    waitingQuantity: 10,
+    unsortedImportQuantity: 10,
   };
 
   function createPlan({ part, quantity = 25, edits = {}, ...lookupFields }) {
@@ -83,11 +83,11 @@ describe('planBagIntake', () => {
     ['the last one used for a new part', { lastBin }, lastBin],
     [
       'the last one used for a part that is in Unsorted only',
-      { part: waitingPart, lastBin },
+      { part: importedPart, lastBin },
       lastBin,
     ],
     ['Unsorted when none was used', {}, unsortedBin],
-    ['left open when stock would move from Unsorted to itself', { part: waitingPart }, null],
+    ['left open when stock would move from Unsorted to itself', { part: importedPart }, null],
     ["the user's choice", { part: sortedPart, edits: { bin: lastBin } }, lastBin],
   ])('the bin is %s', (_name, options, expectedBin) => {
     expect(createPlan(options).bin).toBe(expectedBin);
@@ -97,7 +97,7 @@ describe('planBagIntake', () => {
     [4, 4],
     [25, 10],
   ])('a bag of %i moves %i of the 10 that are waiting', (quantity, expected) => {
-    expect(createPlan({ part: waitingPart, quantity }).movedQuantity).toBe(expected);
+    expect(createPlan({ part: importedPart, quantity }).movedQuantity).toBe(expected);
   });
 
   test.each([null, 0, 1_000_000])('a label quantity of %s is not used', (quantity) => {

@@ -5,7 +5,7 @@ export const MAX_BUILD_COUNT = 999;
 
 /**
  * @typedef {object} Pick What to take of one part from one bin.
- * @property {string} id Changes with the quantity, so that a tick never vouches for another one.
+ * @property {string} id Changes with the quantity, so that a check mark applies to one quantity.
  * @property {object} part A part summary.
  * @property {string} binId
  * @property {string} binName

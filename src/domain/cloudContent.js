@@ -11,25 +11,21 @@ import {
 } from '../constants/limits';
 import { findMatchingPart } from './matching';
 import { calculateShortfall } from './shortfall';
-import { normalizeSearchText, splitSearchWords } from './text';
+import { normalizeSearchText, splitSearchWords, truncateText } from './text';
 import { httpUrlSchema } from './validation';
 
 // A newer server may allow more than this app's rules do, and the reader cannot correct another
 // maker's record. Cloud content is therefore reduced to the local limits instead of refused.
 
-function truncateText(text, maxLength) {
-  return text
-    .replaceAll('\0', '')
-    .trim()
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '');
+function sanitizeText(text, maxLength) {
+  return truncateText(text.replaceAll('\0', '').trim(), maxLength);
 }
 
 function normalizeIdentity({ brand, partNumber, description }) {
   return {
-    brand: truncateText(brand, MAX_PART_TEXT_LENGTH),
-    partNumber: truncateText(partNumber, MAX_PART_TEXT_LENGTH),
-    description: truncateText(description, MAX_PART_TEXT_LENGTH),
+    brand: sanitizeText(brand, MAX_PART_TEXT_LENGTH),
+    partNumber: sanitizeText(partNumber, MAX_PART_TEXT_LENGTH),
+    description: sanitizeText(description, MAX_PART_TEXT_LENGTH),
   };
 }
 
@@ -79,11 +75,11 @@ function addStockFields(line) {
 /** A CloudProject within the local limits. `fallbackTitle` replaces a blank title. */
 export function normalizeCloudProject(cloudProject, fallbackTitle) {
   return {
-    title: truncateText(cloudProject.title, MAX_PROJECT_TITLE_LENGTH) || fallbackTitle,
-    description: truncateText(cloudProject.description, MAX_PROJECT_DESCRIPTION_LENGTH),
+    title: sanitizeText(cloudProject.title, MAX_PROJECT_TITLE_LENGTH) || fallbackTitle,
+    description: sanitizeText(cloudProject.description, MAX_PROJECT_DESCRIPTION_LENGTH),
     photoUrls: [...new Set(cloudProject.photoUrls)].slice(0, MAX_PROJECT_PHOTO_COUNT),
     steps: cloudProject.steps.slice(0, MAX_STEP_COUNT).map(({ text, photoUrl }) => ({
-      text: truncateText(text, MAX_STEP_TEXT_LENGTH),
+      text: sanitizeText(text, MAX_STEP_TEXT_LENGTH),
       photoUrl,
     })),
     lines: createCloudLines(cloudProject.parts),
@@ -94,7 +90,7 @@ export function normalizeCloudProject(cloudProject, fallbackTitle) {
 export function createCloudPartDraft(cloudPart) {
   return {
     ...normalizeIdentity(cloudPart),
-    categoryName: truncateText(cloudPart.category, MAX_NAME_LENGTH),
+    categoryName: sanitizeText(cloudPart.category, MAX_NAME_LENGTH),
     datasheetUrl: httpUrlSchema.safeParse(cloudPart.datasheetUrl).data ?? null,
     sourceCloudId: cloudPart.cloudId,
   };

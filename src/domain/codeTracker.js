@@ -7,6 +7,6 @@ export function createCodeTracker() {
   return {
     isInView: (payload, now) => now - (lastSeenTimes.get(payload) ?? -Infinity) < VIEW_TIMEOUT_MS,
     markSeen: (payload, now) => lastSeenTimes.set(payload, now),
-    forgetCode: (payload) => lastSeenTimes.delete(payload),
+    clearCode: (payload) => lastSeenTimes.delete(payload),
   };
 }

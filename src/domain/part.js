@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { MAX_PART_TEXT_LENGTH } from '../constants/limits';
-import { createTextSchema, httpUrlSchema, quantitySchema } from './validation';
+import { httpUrlSchema, optionalStringSchema, partTextSchema, quantitySchema } from './validation';
 
-const partTextSchema = createTextSchema(MAX_PART_TEXT_LENGTH).default('');
-const optionalStringSchema = z.string().nullable().default(null);
+export const PART_SORT_FIELDS = ['partNumber', 'brand', 'category', 'description', 'quantity'];
+
 const optionalUrlSchema = httpUrlSchema.nullish().transform((url) => url || null);
 
 /** The fields of a part that the user controls. Omitted fields become blank. */
@@ -26,10 +25,20 @@ export const partSchema = z
     path: ['description'],
   });
 
-export const PART_FIELDS = Object.keys(partSchema.shape);
+const PART_FIELDS = Object.keys(partSchema.shape);
 
 export function getPartTitle(part) {
   return part.partNumber || part.description;
+}
+
+/** The description, unless it already serves as the title. */
+export function getPartSubtitle(part) {
+  return part.partNumber ? part.description : '';
+}
+
+/** The title after the brand, for a place that shows one line only. */
+export function getPartName(part) {
+  return [part.brand, getPartTitle(part)].filter(Boolean).join(' ');
 }
 
 /** @returns {'out' | 'low' | 'ok'} */

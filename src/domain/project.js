@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  MAX_PART_TEXT_LENGTH,
   MAX_PROJECT_DESCRIPTION_LENGTH,
   MAX_PROJECT_LINE_COUNT,
   MAX_PROJECT_PHOTO_COUNT,
@@ -11,12 +10,9 @@ import {
   MAX_STEP_TEXT_LENGTH,
 } from '../constants/limits';
 import { DomainError } from './DomainError';
-import { createTextSchema } from './validation';
+import { createTextSchema, optionalStringSchema, partTextSchema } from './validation';
 
 const REQUIRED_QTY_RANGE_MESSAGE = `requiredQtyRange:${MAX_QUANTITY}`;
-
-const optionalStringSchema = z.string().nullable().default(null);
-const partTextSchema = createTextSchema(MAX_PART_TEXT_LENGTH).default('');
 
 /** A required part: linked to the inventory by `partId`, or free text. */
 export const projectLineSchema = z
@@ -66,7 +62,7 @@ export function mergeProjectLines(lines) {
   lines.forEach((line, index) => {
     const key = line.partId ?? index;
     const firstLine = linesByKey.get(key);
-    linesByKey.set(key, firstLine ? raiseLine(firstLine, line.requiredQty) : line);
+    linesByKey.set(key, firstLine ? increaseLineQuantity(firstLine, line.requiredQty) : line);
   });
   if (linesByKey.size > MAX_PROJECT_LINE_COUNT) {
     throw new DomainError(
@@ -78,7 +74,7 @@ export function mergeProjectLines(lines) {
   return [...linesByKey.values()];
 }
 
-function raiseLine(line, addedQty) {
+function increaseLineQuantity(line, addedQty) {
   const requiredQty = line.requiredQty + addedQty;
   if (requiredQty > MAX_QUANTITY) {
     throw new DomainError(

@@ -1,4 +1,4 @@
-import { getPartTitle } from './part';
+import { getPartName } from './part';
 import { parseRetailerLink } from './retailerLink';
 
 /** What follows `amazon.` in the host of each store that can be searched. */
@@ -32,7 +32,7 @@ export function getRetailerHost(store) {
  */
 export function createSearchUrl(part, region, config) {
   // encodeURIComponent throws on half of a surrogate pair, which truncated text can end in.
-  const query = `${part.brand} ${getPartTitle(part)}`.replace(LONE_SURROGATE_PATTERN, '').trim();
+  const query = getPartName(part).replace(LONE_SURROGATE_PATTERN, '').trim();
   const searchUrl = `https://www.${getRetailerHost(region)}/s?k=${encodeURIComponent(query)}`;
   return `${searchUrl}&${createTagParameter(region, config)}`;
 }

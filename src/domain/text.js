@@ -50,12 +50,21 @@ export function createNameKey(text) {
 
 /** A key whose binary order is the natural order of the text: A2 before A10. */
 export function createSortKey(text) {
-  return normalizeSearchText(text.trim().slice(0, MAX_SORT_KEY_LENGTH))
-    .replace(/[\ud800-\udbff]$/, '')
-    .replace(/\d+/g, prefixDigitCount);
+  const prefix = truncateText(text.trim(), MAX_SORT_KEY_LENGTH);
+  return normalizeSearchText(prefix).replace(/\d+/g, prefixDigitCount);
 }
 
 function prefixDigitCount(digits) {
   const significantDigits = digits.replace(/^0+(?=\d)/, '');
   return String(significantDigits.length).padStart(2, '0') + significantDigits;
+}
+
+/** One line such as "Yageo · Resistors". Falsy details are left out. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Cuts to `maxLength` UTF-16 code units, without leaving the first half of a surrogate pair. */
+export function truncateText(text, maxLength) {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_URL_LENGTH } from '../constants/limits';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PART_TEXT_LENGTH,
+  MAX_QUANTITY,
+  MAX_URL_LENGTH,
+} from '../constants/limits';
 import { DomainError } from './DomainError';
 
 // Each message is the name of a translation under `validation.errors`.
@@ -12,6 +17,10 @@ export function createTextSchema(maxLength) {
     .overwrite((text) => text.replaceAll('\0', '').trim())
     .max(maxLength, `tooLong:${maxLength}`);
 }
+
+export const optionalStringSchema = z.string().nullable().default(null);
+
+export const partTextSchema = createTextSchema(MAX_PART_TEXT_LENGTH).default('');
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'nameRequired');
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
@@ -8,6 +8,7 @@ import { inspectBackup } from '../services/backup/inspectBackup';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import { replacePreferences, setPreferences, usePreferences } from '../stores/preferencesStore';
 import { hideSnackbar, showSnackbar } from '../stores/snackbarStore';
+import { useAbortSignal } from './useAbortSignal';
 import { useLocalQuery, useResetLocalData, useTask } from './useLocalData';
 
 export function useContentCounts() {
@@ -22,13 +23,12 @@ export function useContentCounts() {
 function useCancelableTask(run) {
   const { system, haptics } = useServices();
   const [progress, setProgress] = useState(0);
-  const controllerRef = useRef(null);
+  const { createSignal, abortSignal } = useAbortSignal();
   const isCancellation = (error) => error?.code === 'backup.canceled';
 
   const task = useTask(
     async (services, variables) => {
-      controllerRef.current = new AbortController();
-      const { signal } = controllerRef.current;
+      const signal = createSignal();
       const releaseWakeLock = system.keepScreenAwake();
       try {
         return await run(services, { ...variables, signal, onProgress: setProgress });
@@ -44,13 +44,11 @@ function useCancelableTask(run) {
     },
   );
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
   return {
     ...task,
     error: isCancellation(task.error) ? null : task.error,
     progress,
-    cancel: () => controllerRef.current?.abort(),
+    cancel: abortSignal,
   };
 }
 
@@ -64,11 +62,6 @@ export function useShareBackup() {
     setPreferences({ lastBackupAt: backup.createdAt });
     return backup;
   });
-}
-
-/** Resolves to `{ uri, name }`, or null when the user picks nothing. */
-export function usePickBackupFile() {
-  return useTask(({ documentPicker }) => documentPicker.pickFile());
 }
 
 /** Takes a picked file. The result is that file with what `inspectBackup` says about it. */

@@ -90,6 +90,7 @@ export function useCloudList(key, fetchPage, searchText = '') {
     updatedAt: query.dataUpdatedAt,
     error,
     isOffline: !isOnline,
+    isDegraded,
     isFetching,
     isPreviousSearch: query.isPlaceholderData && !isDegraded,
     hasNextPage,

@@ -5,15 +5,7 @@ import { importParts } from '../services/importParts';
 import { importPartsList } from '../services/importPartsList';
 import { planImport, readImportFile } from '../services/planImport';
 import { undoImport } from '../services/undoImport';
-import { useLocalMutation, useTask } from './useLocalData';
-
-// These errors need more than a snackbar's few seconds, so the screen shows `error` in a banner.
-const INLINE_ERROR_OPTIONS = { onError: () => {} };
-
-/** Resolves to `{ uri, name }`, or to null when the user cancels. */
-export function usePickImportFile(options) {
-  return useTask(({ documentPicker }) => documentPicker.pickFile(), options);
-}
+import { INLINE_ERROR_OPTIONS, useLocalMutation, useTask } from './useLocalData';
 
 /** Takes `{ uri, name, encoding? }` and resolves to an import draft. */
 export function useReadImportFile({ isPartsList, ...options }) {

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { guessPaperName } from '../domain/labelLayout';
 import { printLabels } from '../services/printLabels';
 import { usePreferences } from '../stores/preferencesStore';
+import { useAbortSignal } from './useAbortSignal';
 import { useTask } from './useLocalData';
 
 /** The key in PAPERS that the user last chose, else the one of the phone's region. */
@@ -17,12 +18,10 @@ export function usePaperName() {
 export function usePrintLabels() {
   const [progress, setProgress] = useState(0);
   const onProgress = (fraction) => setProgress(Math.floor(fraction * 100) / 100);
-  const controllerRef = useRef(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createSignal } = useAbortSignal();
 
-  const task = useTask((services, job) => {
-    controllerRef.current = new AbortController();
-    return printLabels(services, { ...job, onProgress, signal: controllerRef.current.signal });
-  });
+  const task = useTask((services, job) =>
+    printLabels(services, { ...job, onProgress, signal: createSignal() }),
+  );
   return { ...task, progress };
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ignoreNotFound } from '../api/errors';
@@ -11,6 +11,7 @@ import { copyCloudPart } from '../services/cloudParts';
 import { downloadProject } from '../services/downloadProject';
 import { loadCachedPage, saveCachedPage } from '../services/libraryCache';
 import { matchCloudParts, matchCloudProjects } from '../services/libraryStock';
+import { useAbortSignal } from './useAbortSignal';
 import {
   useCloudList,
   useCloudQuery,
@@ -18,12 +19,18 @@ import {
   useVisibleItems,
 } from './useCloudData';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useLocalMutation, useLocalQueries, useLocalQuery, useTask } from './useLocalData';
+import {
+  INLINE_ERROR_OPTIONS,
+  useLocalMutation,
+  useLocalQueries,
+  useLocalQuery,
+  useTask,
+} from './useLocalData';
 
 const SEARCH_DELAY_MS = 250;
 const PAGE_SIZE = 20;
 
-function useSettledSearchText(typedText) {
+function useDebouncedSearchText(typedText) {
   const searchText = typedText.trim();
   const debouncedText = useDebouncedValue(searchText, SEARCH_DELAY_MS);
   return searchText === '' ? '' : debouncedText;
@@ -41,7 +48,7 @@ async function fetchProjectPage(services, options) {
  */
 export function useLibraryProjects(typedText) {
   const services = useServices();
-  const searchText = useSettledSearchText(typedText);
+  const searchText = useDebouncedSearchText(typedText);
   const list = useCloudList(['projects'], fetchProjectPage, searchText);
   const { data: cachedPage, isPending: isCachePending } = useQuery({
     queryKey: ['libraryCache'],
@@ -58,9 +65,9 @@ export function useLibraryProjects(typedText) {
   );
 
   if (list.items) return list;
-  if (isCachePending) return { ...list, isOffline: false, error: null };
-  const isDegraded = list.isOffline || list.error !== null;
-  const showsCache = cachedPage?.items.length > 0 && (isDegraded || searchText === '');
+  if (isCachePending) return { ...list, isOffline: false, isDegraded: false, error: null };
+
+  const showsCache = cachedPage?.items.length > 0 && (list.isDegraded || searchText === '');
   return showsCache
     ? { ...list, items: cachedItems, updatedAt: cachedPage.savedAt, isCached: true }
     : list;
@@ -77,7 +84,7 @@ export function useLibraryProject(cloudId) {
 }
 
 export function useCloudPartList(typedText) {
-  const searchText = useSettledSearchText(typedText);
+  const searchText = useDebouncedSearchText(typedText);
   return useCloudList(['parts'], ({ api }, options) => api.listParts(options), searchText);
 }
 
@@ -113,30 +120,31 @@ export function useLocalProjectOf(cloudId) {
 /** A mutation with `progress` and `cancel`. Leaving the screen cancels it too. */
 export function useDownloadProject(cloudId) {
   const { t } = useTranslation();
-  const controllerRef = useRef(null);
+  const { createSignal, abortSignal } = useAbortSignal();
   const [progress, setProgress] = useState(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
 
   const download = useLocalMutation((services) => {
-    controllerRef.current = new AbortController();
     setProgress(null);
     return downloadProject(services, {
       cloudId,
       fallbackTitle: t('library.untitled'),
       onProgress: setProgress,
-      signal: controllerRef.current.signal,
+      signal: createSignal(),
     });
   });
-  return { ...download, progress, cancel: () => controllerRef.current.abort() };
+  return { ...download, progress, cancel: abortSignal };
 }
 
 export function useCopyCloudPart() {
   return useTask(copyCloudPart);
 }
 
-/** Takes a ReportInput. A record that is already gone needs no report. */
-export function useCreateReport(options) {
-  return useTask(({ api }, report) => api.createReport(report).catch(ignoreNotFound), options);
+/** Takes a ReportInput, and the caller shows the error. A deleted record needs no report. */
+export function useCreateReport() {
+  return useTask(
+    ({ api }, report) => api.createReport(report).catch(ignoreNotFound),
+    INLINE_ERROR_OPTIONS,
+  );
 }
 
 /** Maps a photo URL from a response to an address that may be loaded, or to null. */

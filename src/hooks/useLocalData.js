@@ -15,6 +15,9 @@ import { useShowError } from './useShowError';
 
 const LOCAL_KEY = 'local';
 
+/** For a task whose caller shows `error` itself, in place of the snackbar. */
+export const INLINE_ERROR_OPTIONS = { onError: undefined };
+
 function useLocalQueryOptions(key, options) {
   return createLocalQueryOptions(key, useIsFocused(), options);
 }

@@ -3,7 +3,7 @@ import { createListingUrl, createSearchUrl, guessRetailerRegion } from '../domai
 import { lookUpRetailerLink } from '../services/lookUpRetailerLink';
 import { usePreferences } from '../stores/preferencesStore';
 import { showRestockSheet } from '../stores/restockStore';
-import { useTask } from './useLocalData';
+import { INLINE_ERROR_OPTIONS, useTask } from './useLocalData';
 
 /** The region that the user chose, or else the one that the phone's locale suggests. */
 export function useRetailerRegion() {
@@ -19,19 +19,21 @@ export function useRetailerRegion() {
 export function useRetailerVisit() {
   const { config } = useServices();
   const region = useRetailerRegion();
-  const { mutate: visit } = useTask(async ({ browser }, { url, purchase }) => {
+  const { mutate: visitRetailer } = useTask(async ({ browser }, { url, purchase }) => {
     await browser.openUrl(url);
     showRestockSheet(purchase, { isAfterVisit: true });
   });
   return {
-    openSearch: (purchase) => visit({ url: createSearchUrl(purchase, region, config), purchase }),
-    openListing: (purchase, listing) => visit({ url: createListingUrl(listing, config), purchase }),
+    openSearch: (purchase) =>
+      visitRetailer({ url: createSearchUrl(purchase, region, config), purchase }),
+    openListing: (purchase, listing) =>
+      visitRetailer({ url: createListingUrl(listing, config), purchase }),
   };
 }
 
 /** The caller shows the error. */
 export function useRetailerLinkLookup() {
-  return useTask(lookUpRetailerLink, { onError: undefined });
+  return useTask(lookUpRetailerLink, INLINE_ERROR_OPTIONS);
 }
 
 export function useReadClipboard() {

@@ -2,6 +2,7 @@ import { MAX_PROJECT_TITLE_LENGTH } from '../constants/limits';
 import { loadPartIndex } from '../database/partRepository';
 import { deleteProjectRow, getProject, saveProject } from '../database/projectRepository';
 import { findMatchingPart } from '../domain/matching';
+import { truncateText } from '../domain/text';
 import { deleteUnusedPhotos } from './photos';
 
 /** `getProject`, with the result of `findMatchingPart` as the `match` of each free-text line. */
@@ -20,8 +21,7 @@ export async function getProjectWithMatches(database, projectId) {
 /** The copy is a new, unshared project that uses the same photo files. Returns its id. */
 export function duplicateProject({ database }, { project, title }) {
   const { description, photoPaths, steps, lines } = project;
-  // Cutting by UTF-16 length can leave the first half of an emoji.
-  const shortTitle = title.slice(0, MAX_PROJECT_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+  const shortTitle = truncateText(title, MAX_PROJECT_TITLE_LENGTH);
   return saveProject(database, { title: shortTitle, description, photoPaths, steps, lines });
 }
 

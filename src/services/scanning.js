@@ -4,14 +4,14 @@ import { deletePartRows, getPart, loadPartIndex, savePart } from '../database/pa
 import { listUnsortedMovements } from '../database/scanRepository';
 import { undoOperation } from '../database/stockOperations';
 import { recordOperation } from '../database/stockRepository';
-import { calculateWaitingQuantity, matchBagLabel } from '../domain/bagIntake';
+import { calculateUnsortedImportQuantity, matchBagLabel } from '../domain/bagIntake';
 import { DomainError } from '../domain/DomainError';
 import { getPartTitle } from '../domain/part';
 
 /**
  * What the inventory knows about a bag.
  *
- * @returns The result of `matchBagLabel`, each of its `parts` with stock and `waitingQuantity`.
+ * @returns The result of `matchBagLabel`, each of its `parts` with stock and `unsortedImportQuantity`.
  *   `lastBin` is null if that bin was deleted.
  */
 export async function lookUpBag(database, { label, lastBinId }) {
@@ -20,7 +20,9 @@ export async function lookUpBag(database, { label, lastBinId }) {
   const parts = await Promise.all(
     match.parts.map(async ({ id }) => ({
       ...(await getPart(database, id)),
-      waitingQuantity: calculateWaitingQuantity(await listUnsortedMovements(database, id)),
+      unsortedImportQuantity: calculateUnsortedImportQuantity(
+        await listUnsortedMovements(database, id),
+      ),
     })),
   );
   return { ...match, parts, lastBin: await getBin(database, lastBinId) };

@@ -78,13 +78,13 @@ describe('lookUpBag', () => {
   test('reports imported stock in Unsorted as waiting', async () => {
     await importOrder();
 
-    expect((await findPart()).waitingQuantity).toBe(10);
+    expect((await findPart()).unsortedImportQuantity).toBe(10);
   });
 
   test('does not report a bag that was scanned into Unsorted as waiting', async () => {
     await addNewPart({ bin: DEFAULT_BIN });
 
-    expect((await findPart()).waitingQuantity).toBe(0);
+    expect((await findPart()).unsortedImportQuantity).toBe(0);
   });
 
   test('reports stock as waiting again after its move is undone', async () => {
@@ -93,7 +93,7 @@ describe('lookUpBag', () => {
 
     await undoBag(database, bag);
 
-    expect((await findPart()).waitingQuantity).toBe(10);
+    expect((await findPart()).unsortedImportQuantity).toBe(10);
   });
 
   test('offers no last bin once it is deleted', async () => {

@@ -1,5 +1,6 @@
 import { listShoppingItems } from '../database/shoppingRepository';
 import { groupBy } from '../domain/collections';
+import { getPartName, getPartSubtitle } from '../domain/part';
 import { getShoppingSection } from '../domain/shopping';
 
 const READ_PAGE_SIZE = 2_000;
@@ -22,8 +23,8 @@ export async function shareShoppingList({ database, shareSheet }, t) {
   await shareSheet.shareText([t('shopping.title'), ...sections].join('\n\n'));
 }
 
-function formatItem(t, { quantity, brand, partNumber, description }) {
-  const name = [brand, partNumber || description].filter(Boolean).join(' ');
-  const line = t('shopping.item', { quantity, name });
-  return partNumber && description ? `${line} (${description})` : line;
+function formatItem(t, item) {
+  const line = t('shopping.item', { quantity: item.quantity, name: getPartName(item) });
+  const subtitle = getPartSubtitle(item);
+  return subtitle ? `${line} (${subtitle})` : line;
 }

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../controls/Button';
 import { SkeletonRows } from '../feedback/SkeletonRows';
@@ -15,13 +16,8 @@ const getCloudId = (item) => item.cloudId;
 /** A `useCloudList` in every state, with paging and pull to refresh. Other props go to List. */
 export function CloudList({ list, placeholder = <SkeletonRows />, emptyState, ...props }) {
   const { colors } = useTheme();
-  const listRef = useRef(null);
+  const listRef = useScrollReset(list.searchText);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isDegraded = list.isOffline || list.error !== null;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.searchText]);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -29,7 +25,7 @@ export function CloudList({ list, placeholder = <SkeletonRows />, emptyState, ..
     setIsRefreshing(false);
   }
 
-  if (!list.items && isDegraded) {
+  if (!list.items && list.isDegraded) {
     return (
       <ScrollContent bottomInset={props.bottomInset}>
         <ConnectionState query={list} />
@@ -47,7 +43,7 @@ export function CloudList({ list, placeholder = <SkeletonRows />, emptyState, ..
         ref={listRef}
         data={list.items}
         keyExtractor={getCloudId}
-        pagedQuery={isDegraded ? null : list}
+        pagedQuery={list.isDegraded ? null : list}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

@@ -1,15 +1,14 @@
 import { suggestCategoryAppearance } from '../../domain/categoryAppearance';
 import { usePhotoUrlResolver } from '../../hooks/useLibrary';
-import { CategoryTile, getTileRadius } from '../parts/CategoryTile';
+import { CategoryTile, getTileShape } from '../parts/CategoryTile';
 import { Photo } from '../photos/Photo';
 
 const SIZE = 52;
-const PHOTO_STYLE = { width: SIZE, height: SIZE, borderRadius: getTileRadius(SIZE) };
 
 /** A CloudPart's photo, or else the icon that its category would get here. */
 export function CloudPartThumbnail({ part }) {
   const uri = usePhotoUrlResolver()(part.thumbnailUrl);
-  if (uri) return <Photo uri={uri} style={PHOTO_STYLE} />;
+  if (uri) return <Photo uri={uri} style={getTileShape(SIZE)} />;
   return (
     <CategoryTile {...(part.category && suggestCategoryAppearance(part.category))} size={SIZE} />
   );

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../i18n/errorMessage';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './SkeletonRows';
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -17,7 +17,7 @@ export function ErrorState({ error, onRetry }) {
 }
 
 /** Shows the loading or error state of a query, or else calls `children` with its data. */
-export function QueryContent({ query, placeholder = <SkeletonRows />, children }) {
+export function QueryContent({ query, children }) {
   if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-  return query.data === undefined ? placeholder : children(query.data);
+  return query.data === undefined ? <SkeletonRows /> : children(query.data);
 }

@@ -4,9 +4,9 @@ import { Text } from '../Text';
 import { Stepper } from './Stepper';
 
 /** A Stepper with its label and an optional hint beside it. */
-export function StepperField({ label, hint, style, ...props }) {
+export function StepperField({ label, hint, ...props }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.texts}>
         <Text aria-hidden variant="rowTitle">
           {label}

@@ -8,9 +8,11 @@ import { useTheme } from '../../hooks/useTheme';
 export function CategoryTile({ icon, color, size = 52, style }) {
   const { categoryColors } = useTheme();
   const palette = categoryColors[color] ?? categoryColors[DEFAULT_APPEARANCE.color];
-  const shape = { width: size, height: size, borderRadius: getTileRadius(size) };
   return (
-    <View aria-hidden style={[styles.tile, shape, { backgroundColor: palette.tint }, style]}>
+    <View
+      aria-hidden
+      style={[styles.tile, getTileShape(size), { backgroundColor: palette.tint }, style]}
+    >
       <MaterialCommunityIcons
         name={icon ?? DEFAULT_APPEARANCE.icon}
         size={Math.round(size * 0.48)}
@@ -20,8 +22,9 @@ export function CategoryTile({ icon, color, size = 52, style }) {
   );
 }
 
-export function getTileRadius(size) {
-  return size > 64 ? 16 : 12;
+/** The size and corners of a tile, and of a thumbnail that takes its place. */
+export function getTileShape(size) {
+  return { width: size, height: size, borderRadius: size > 64 ? 16 : 12 };
 }
 
 const styles = StyleSheet.create({

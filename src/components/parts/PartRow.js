@@ -2,12 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPartTitle, getStockLevel } from '../../domain/part';
+import { getPartSubtitle, getPartTitle, getStockLevel } from '../../domain/part';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CheckMark } from '../controls/CheckMark';
 import { Touchable } from '../controls/Touchable';
 import { Badge } from '../feedback/Badge';
 import { Text } from '../Text';
+import { formatBinNames } from './binTexts';
+import { PartSubtitle } from './PartSubtitle';
 import { PartThumbnail } from './PartThumbnail';
 import { StockBadge } from './StockBadge';
 
@@ -17,16 +20,19 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
   const { formatNumber } = useFormatters();
   const isSelecting = isSelected !== undefined;
   const title = getPartTitle(part);
-  const description = part.partNumber ? part.description : '';
-  const origin = [part.brand, part.categoryName].filter(Boolean).join(' · ');
-  const bins = describeBins(t, part);
+  const subtitle = getPartSubtitle(part);
+  const origin = joinDetails([part.brand, part.categoryName]);
+  const bins =
+    part.binQuantity === null
+      ? formatBinNames(part)
+      : t('stock.inThisBin', { quantity: part.binQuantity });
   const onHand = t('stock.onHand', { count: part.totalQuantity });
   const lowStock = getStockLevel(part) === 'low' && t('stock.low');
 
   return (
     <Touchable
       {...(isSelecting && { role: 'checkbox', 'aria-checked': isSelected })}
-      aria-label={[title, description, origin, onHand, lowStock, bins].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, origin, onHand, lowStock, bins].filter(Boolean).join(', ')}
       onPress={() => onPress(part)}
       onLongPress={onLongPress && (() => onLongPress(part))}
       style={styles.row}
@@ -37,11 +43,7 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
         <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
-        {description !== '' && (
-          <Text variant="secondary" numberOfLines={1}>
-            {description}
-          </Text>
-        )}
+        <PartSubtitle part={part} numberOfLines={1} />
         {origin !== '' && (
           <Text variant="caption" numberOfLines={1}>
             {origin}
@@ -58,11 +60,6 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
     </Touchable>
   );
 });
-
-function describeBins(t, { binName, binCount, binQuantity }) {
-  if (binQuantity !== null) return t('stock.inThisBin', { quantity: binQuantity });
-  return binCount > 1 ? `${binName} +${binCount - 1}` : binName;
-}
 
 const styles = StyleSheet.create({
   row: { minHeight: 76, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },

@@ -1,4 +1,4 @@
-import { CategoryTile, getTileRadius } from '../parts/CategoryTile';
+import { CategoryTile, getTileShape } from '../parts/CategoryTile';
 import { Photo } from '../photos/Photo';
 
 /** The cover photo of a project list item, or else the icon of one of its parts' categories. */
@@ -12,6 +12,6 @@ export function ProjectThumbnail({ project, size }) {
       />
     );
   }
-  const style = { width: size, height: size, borderRadius: getTileRadius(size) };
-  return <Photo isThumbnail path={project.coverPhotoPath} style={style} />;
+
+  return <Photo isThumbnail path={project.coverPhotoPath} style={getTileShape(size)} />;
 }

@@ -1,41 +1,33 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
-import { Touchable } from '../controls/Touchable';
 import { Photo } from '../photos/Photo';
-import { PhotoViewer } from '../photos/PhotoViewer';
+import { PhotoButton } from '../photos/PhotoButton';
 import { Text } from '../Text';
 
 /**
  * One step, numbered from 1. `photo` is `{ path }`, `{ uri }` or falsy, and opens in the viewer.
- * `isLarge` is for reading at arm's length.
  */
-export function StepView({ number, text, photo, isLarge = false }) {
+export function StepView({ number, text, photo }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (
-    <View style={[styles.step, isLarge && styles.largeStep]}>
+    <View style={styles.step}>
       <StepNumber number={number} />
-      <View style={[styles.content, !isLarge && styles.besideNumber]}>
+      <View style={styles.content}>
         {text !== '' && (
-          <Text selectable style={isLarge ? styles.largeText : styles.text}>
+          <Text selectable style={styles.text}>
             {text}
           </Text>
         )}
         {Boolean(photo) && (
-          <Touchable
-            aria-label={t('projects.steps.viewPhoto', { number })}
-            onPress={() => setIsViewerOpen(true)}
-          >
+          <PhotoButton photo={photo} label={t('projects.steps.viewPhoto', { number })}>
             <Photo {...photo} style={styles.photo} />
-          </Touchable>
+          </PhotoButton>
         )}
       </View>
-      {isViewerOpen && <PhotoViewer photos={[photo]} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
 }
@@ -59,7 +51,6 @@ export function StepNumber({ number }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 14 },
-  largeStep: { flexDirection: 'column' },
   number: {
     minWidth: 30,
     height: 30,
@@ -69,9 +60,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryContainer,
   },
-  content: { alignSelf: 'stretch', gap: 12 },
-  besideNumber: { flex: 1 },
+  content: { flex: 1, gap: 12 },
+
   text: { paddingTop: 4, fontSize: 15, lineHeight: 22 },
-  largeText: { fontSize: 20, lineHeight: 30 },
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.card },
 }));

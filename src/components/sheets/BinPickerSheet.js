@@ -20,7 +20,7 @@ export function BinPickerSheet({ title, ...props }) {
       searchText={searchText}
       onSearchTextChange={setSearchText}
       query={useBinList(searchText)}
-      creation={useSaveBin()}
+      createMutation={useSaveBin()}
       renderLeading={() => <IconTile icon="file-tray-outline" />}
       {...props}
     />

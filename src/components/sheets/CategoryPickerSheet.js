@@ -35,7 +35,7 @@ export function CategoryPickerSheet({ selectedId, onSelect, onClose }) {
       searchText={searchText}
       onSearchTextChange={setSearchText}
       query={useCategoryList(searchText)}
-      creation={useSaveCategory()}
+      createMutation={useSaveCategory()}
       renderLeading={({ icon, color }) => <CategoryTile icon={icon} color={color} size={42} />}
       firstRow={uncategorisedRow}
       selectedId={selectedId}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { createNameKey } from '../../domain/text';
 import { CheckMark } from '../controls/CheckMark';
 import { ListRow } from '../layout/ListRow';
+import { describeBin } from '../parts/binTexts';
 import { PickerSheet } from './PickerSheet';
 
 /**
- * Picks a bin or category, or creates one with the searched name through the `creation` mutation.
+ * Picks a bin or category, or creates one with the searched name through `createMutation`.
  * `texts` is `{ title, placeholder, empty, create }`. Choosing closes the sheet.
  */
 export function NamedRecordPickerSheet({
@@ -14,7 +15,7 @@ export function NamedRecordPickerSheet({
   searchText,
   onSearchTextChange,
   query,
-  creation,
+  createMutation,
   selectedId,
   excludedIds = [],
   renderLeading,
@@ -39,8 +40,8 @@ export function NamedRecordPickerSheet({
       icon="add"
       color="link"
       title={texts.create}
-      disabled={creation.isPending}
-      onPress={() => creation.mutate({ name }, { onSuccess: selectRecord })}
+      disabled={createMutation.isPending}
+      onPress={() => createMutation.mutate({ name }, { onSuccess: selectRecord })}
     />
   );
 
@@ -61,9 +62,7 @@ export function NamedRecordPickerSheet({
         <ListRow
           leading={renderLeading(record)}
           title={record.name}
-          subtitle={[t('common.partCount', { count: record.partCount }), record.note]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={describeBin(t, record)}
           trailing={record.id === selectedId && <CheckMark isChecked />}
           onPress={() => selectRecord(record)}
         />

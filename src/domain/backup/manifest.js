@@ -6,8 +6,8 @@ import { selectBackupPreferences } from './preferences';
 import { createDamagedError } from './zipFormat';
 
 export const MANIFEST_PATH = 'manifest.json';
-export const FORMAT_NAME = 'tinkertray-backup';
-export const FORMAT_VERSION = 1;
+const FORMAT_NAME = 'tinkertray-backup';
+const FORMAT_VERSION = 1;
 
 const PHOTO_FILE_PATTERN = new RegExp(`^${PHOTO_DIRECTORY}/[\\w-]+(\\.thumbnail)?\\.jpg$`);
 const MAX_TIMESTAMP = 8.64e15;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PAPERS } from '../labelLayout';
+import { PART_SORT_FIELDS } from '../part';
 import { RETAILER_REGIONS } from '../retailerUrls';
 
 const PREFERENCE_SCHEMAS = {
@@ -8,7 +9,7 @@ const PREFERENCE_SCHEMAS = {
   language: z.string(),
   retailerRegion: z.enum(RETAILER_REGIONS).nullable(),
   partSort: z.object({
-    field: z.enum(['partNumber', 'brand', 'category', 'description', 'quantity']),
+    field: z.enum(PART_SORT_FIELDS),
     isDescending: z.boolean(),
   }),
   lastScanBinId: z.string().nullable(),

@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
-import {
-  useInspectBackup,
-  usePickBackupFile,
-  useRestoreBackup,
-  useShareBackup,
-} from '../../hooks/useBackup';
+import { useInspectBackup, useRestoreBackup, useShareBackup } from '../../hooks/useBackup';
+import { usePickFile } from '../../hooks/usePickFile';
 import { ROUTES } from '../../navigation/routes';
 import { BackupNotices } from './BackupNotices';
 import { BackupOverview } from './BackupOverview';
@@ -15,7 +11,7 @@ import { TaskProgress } from './TaskProgress';
 
 export function BackupScreen({ navigation }) {
   const backup = useShareBackup();
-  const picker = usePickBackupFile();
+  const picker = usePickFile();
   const inspection = useInspectBackup();
   const restore = useRestoreBackup();
 

@@ -17,7 +17,7 @@ export function BinFormSheet({ bin, onClose }) {
     resolver: zodResolver(binSchema),
   });
   const saveBin = useSaveBin({ onError: useNameErrorHandler(form), onSuccess: onClose });
-  const submit = form.handleSubmit((values) => saveBin.mutate({ ...values, id: bin?.id }));
+  const submitForm = form.handleSubmit((values) => saveBin.mutate({ ...values, id: bin?.id }));
 
   return (
     <FormSheet
@@ -25,7 +25,7 @@ export function BinFormSheet({ bin, onClose }) {
       confirmLabel={t('common.save')}
       isDirty={form.formState.isDirty}
       isLoading={saveBin.isPending}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onClose={onClose}
     >
       <FormTextField
@@ -45,7 +45,7 @@ export function BinFormSheet({ bin, onClose }) {
         label={t('bins.edit.note')}
         placeholder={t('bins.edit.notePlaceholder')}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { NamedRecordList } from '../../components/layout/NamedRecordList';
 import { Screen } from '../../components/layout/Screen';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { joinDetails } from '../../domain/text';
 import { useBinList } from '../../hooks/useBins';
 import { ROUTES } from '../../navigation/routes';
 import { BinFormSheet } from './BinFormSheet';
@@ -63,7 +64,7 @@ export function BinsScreen({ navigation }) {
       <ListRow
         icon="file-tray-outline"
         title={bin.name}
-        subtitle={[usage, bin.note].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([usage, bin.note])}
         onPress={() => navigation.navigate(ROUTES.partCollection, { binId: bin.id })}
         action={
           <IconButton

@@ -22,7 +22,7 @@ export function CabinetSheet({ onClose }) {
   const [columnCount, setColumnCount] = useState(8);
   const names = createCabinetBinNames({ cabinetName, rowCount, columnCount });
 
-  function submit() {
+  function confirmCreation() {
     const onSuccess = ({ createdIds }) => {
       showSnackbar(t('bins.cabinet.done', { count: createdIds.length }));
       onClose();
@@ -36,7 +36,7 @@ export function CabinetSheet({ onClose }) {
       confirmLabel={t('bins.cabinet.confirm', { count: names.length })}
       isDirty={cabinetName !== ''}
       isLoading={createBins.isPending}
-      onConfirm={submit}
+      onConfirm={confirmCreation}
       onClose={onClose}
     >
       <StepperField

@@ -29,18 +29,18 @@ export function BuildFlow({ project: loadedProject }) {
 
   const leaveGuardRef = useRef(null);
   const [buildCount, setBuildCount] = useState(1);
-  const [tickedIds, setTickedIds] = useState([]);
+  const [checkedIds, setCheckedIds] = useState([]);
   const [stage, setStage] = useState('picks');
   const [stepIndex, setStepIndex] = useState(0);
   const [isFinishing, setIsFinishing] = useState(false);
 
   const { lines, steps } = project;
   const plan = useMemo(() => planBuild(lines, buildCount), [lines, buildCount]);
-  const tickedCount = plan.picks.filter((pick) => tickedIds.includes(pick.id)).length;
+  const checkedCount = plan.picks.filter((pick) => checkedIds.includes(pick.id)).length;
 
   function togglePick(pickId) {
     haptics.playSelection();
-    setTickedIds((ids) =>
+    setCheckedIds((ids) =>
       ids.includes(pickId) ? ids.filter((id) => id !== pickId) : [...ids, pickId],
     );
   }
@@ -88,8 +88,8 @@ export function BuildFlow({ project: loadedProject }) {
       {stage === 'picks' ? (
         <PickList
           plan={plan}
-          tickedIds={tickedIds}
-          tickedCount={tickedCount}
+          checkedIds={checkedIds}
+          checkedCount={checkedCount}
           onToggle={togglePick}
           header={<BuildCountCard lines={lines} value={buildCount} onChange={setBuildCount} />}
         />
@@ -109,7 +109,7 @@ export function BuildFlow({ project: loadedProject }) {
       </Footer>
       <LeaveGuard
         ref={leaveGuardRef}
-        isActive={tickedCount > 0 || stepIndex > 0}
+        isActive={checkedCount > 0 || stepIndex > 0}
         title={t('build.leave.title')}
         message={t('build.leave.message')}
         confirmLabel={t('common.leave')}
@@ -118,7 +118,7 @@ export function BuildFlow({ project: loadedProject }) {
       {isFinishing && (
         <FinishBuildSheet
           plan={plan}
-          untickedCount={tickedCount > 0 ? plan.picks.length - tickedCount : 0}
+          uncheckedCount={checkedCount > 0 ? plan.picks.length - checkedCount : 0}
           isLoading={recordBuild.isPending || recordBuild.isSuccess}
           onConfirm={finishBuild}
           onClose={() => setIsFinishing(false)}

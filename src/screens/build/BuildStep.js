@@ -1,19 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../components/controls/Touchable';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Photo } from '../../components/photos/Photo';
-import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { PhotoButton } from '../../components/photos/PhotoButton';
 import { Text } from '../../components/Text';
 import { GUTTER, RADII } from '../../constants/theme';
 
 /** One step, in type that can be read from across the bench. */
 export function BuildStep({ steps, stepIndex }) {
   const { t } = useTranslation();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { id, text, photoPath } = steps[stepIndex];
   const stepNumber = stepIndex + 1;
 
@@ -33,17 +30,11 @@ export function BuildStep({ steps, stepIndex }) {
           </Text>
         )}
         {photoPath && (
-          <Touchable
-            aria-label={t('build.steps.photo', { stepNumber })}
-            onPress={() => setIsViewerOpen(true)}
-          >
+          <PhotoButton photo={{ path: photoPath }} label={t('build.steps.photo', { stepNumber })}>
             <Photo path={photoPath} contentFit="contain" style={styles.photo} />
-          </Touchable>
+          </PhotoButton>
         )}
       </ScrollContent>
-      {isViewerOpen && (
-        <PhotoViewer photos={[{ path: photoPath }]} onClose={() => setIsViewerOpen(false)} />
-      )}
     </>
   );
 }

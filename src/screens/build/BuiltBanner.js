@@ -10,7 +10,7 @@ import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 const MIN_WIDTH_FOR_SIDE_ACTION = 360;
 
 /** Says that a project was built, and undoes its builds, the latest first. */
-export function BuiltBanner({ projectId, style }) {
+export function BuiltBanner({ projectId }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { data: build } = useLatestBuild(projectId);
@@ -29,7 +29,6 @@ export function BuiltBanner({ projectId, style }) {
         icon="checkmark-circle-outline"
         title={t('build.history.title', { count: build.totalBuildCount, date })}
         action={{ label: t('build.undo.action'), onPress: () => setIsConfirming(true) }}
-        style={style}
       />
       {isConfirming && (
         <ConfirmSheet

@@ -7,7 +7,7 @@ import { sumBy } from '../../domain/collections';
 import { ShortfallBanner } from './ShortfallBanner';
 
 /** `plan` is the result of `planBuild`. */
-export function FinishBuildSheet({ plan, untickedCount, isLoading, onConfirm, onClose }) {
+export function FinishBuildSheet({ plan, uncheckedCount, isLoading, onConfirm, onClose }) {
   const { t } = useTranslation();
   const { picks, shortLines } = plan;
   const takenQuantity = sumBy(picks, (pick) => pick.quantity);
@@ -33,8 +33,8 @@ export function FinishBuildSheet({ plan, untickedCount, isLoading, onConfirm, on
       onClose={onClose}
     >
       {shortLines.length > 0 && <ShortfallBanner shortLines={shortLines} maxLineCount={Infinity} />}
-      {untickedCount > 0 && (
-        <Banner message={t('build.finish.unticked', { count: untickedCount })} />
+      {uncheckedCount > 0 && (
+        <Banner message={t('build.finish.unchecked', { count: uncheckedCount })} />
       )}
     </Sheet>
   );

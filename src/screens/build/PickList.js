@@ -16,7 +16,7 @@ import { ShortfallBanner } from './ShortfallBanner';
 const getBinId = (pick) => pick.binId;
 
 /** `plan` is the result of `planBuild`. */
-export function PickList({ plan, tickedIds, tickedCount, onToggle, header }) {
+export function PickList({ plan, checkedIds, checkedCount, onToggle, header }) {
   const { t } = useTranslation();
   const { picks, shortLines } = plan;
 
@@ -27,11 +27,11 @@ export function PickList({ plan, tickedIds, tickedCount, onToggle, header }) {
       {picks.length > 0 && (
         <View style={styles.progress}>
           <Text variant="label">
-            {t('build.picks.progress', { tickedCount, pickCount: picks.length })}
+            {t('build.picks.progress', { checkedCount, pickCount: picks.length })}
           </Text>
           <ProgressBar
-            progress={tickedCount / picks.length}
-            color={tickedCount === picks.length ? 'success' : 'primary'}
+            progress={checkedCount / picks.length}
+            color={checkedCount === picks.length ? 'success' : 'primary'}
           />
         </View>
       )}
@@ -44,7 +44,7 @@ export function PickList({ plan, tickedIds, tickedCount, onToggle, header }) {
       getSectionKey={getBinId}
       renderHeading={(pick) => <BinHeading name={pick.binName} note={pick.binNote} />}
       renderItem={(pick) => (
-        <PickRow pick={pick} isTicked={tickedIds.includes(pick.id)} onToggle={onToggle} />
+        <PickRow pick={pick} isChecked={checkedIds.includes(pick.id)} onToggle={onToggle} />
       )}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
@@ -74,26 +74,26 @@ function BinHeading({ name, note }) {
   );
 }
 
-function PickRow({ pick: { id, part, binName, quantity }, isTicked, onToggle }) {
+function PickRow({ pick: { id, part, binName, quantity }, isChecked, onToggle }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const title = getPartTitle(part);
   return (
     <ListRow
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isChecked}
       aria-label={t('build.picks.label', { quantity, part: title, bin: binName })}
       leading={
         <>
-          <CheckMark isChecked={isTicked} />
+          <CheckMark isChecked={isChecked} />
           <PartThumbnail part={part} size={42} />
         </>
       }
       title={title}
       subtitle={part.partNumber ? part.description : part.brand}
-      color={isTicked ? 'caption' : undefined}
+      color={isChecked ? 'caption' : undefined}
       trailing={
-        <Text variant="title" color={isTicked ? 'caption' : undefined}>
+        <Text variant="title" color={isChecked ? 'caption' : undefined}>
           {formatNumber(quantity)}
         </Text>
       }

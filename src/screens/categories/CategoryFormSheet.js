@@ -33,7 +33,7 @@ export function CategoryFormSheet({ category, onClose }) {
   const icon = values.icon ?? suggestion.icon;
   const color = values.color ?? suggestion.color;
   const saveCategory = useSaveCategory({ onError: useNameErrorHandler(form), onSuccess: onClose });
-  const submit = form.handleSubmit(({ name }) =>
+  const submitForm = form.handleSubmit(({ name }) =>
     saveCategory.mutate({ id: category?.id, name, icon, color }),
   );
 
@@ -43,7 +43,7 @@ export function CategoryFormSheet({ category, onClose }) {
       confirmLabel={t('common.save')}
       isDirty={form.formState.isDirty}
       isLoading={saveCategory.isPending}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onClose={onClose}
     >
       <FormTextField

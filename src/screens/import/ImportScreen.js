@@ -25,28 +25,28 @@ export function ImportScreen({ route }) {
   const [chosenBin, setChosenBin] = useState(null);
   const unsortedBin = useUnsortedBin();
   const defaultBin = chosenBin ?? unsortedBin;
-  const planning = usePlanImport({ onSuccess: setPlan });
-  const applying = useApplyImport(projectId);
+  const planImport = usePlanImport({ onSuccess: setPlan });
+  const applyImport = useApplyImport(projectId);
   // A second tap can arrive before the render that replaces the button.
   const isApplyingRef = useRef(false);
 
   // A running transaction cannot be cancelled, and its summary holds the only Undo.
-  usePreventRemove(applying.isPending, () => {});
+  usePreventRemove(applyImport.isPending, () => {});
 
   function previewDraft(nextDraft) {
     setDraft(nextDraft);
-    planning.mutate(nextDraft);
+    planImport.mutate(nextDraft);
   }
 
   function returnToMapping() {
-    applying.reset();
+    applyImport.reset();
     setPlan(null);
   }
 
   function applyPlan() {
     if (isApplyingRef.current) return;
     isApplyingRef.current = true;
-    applying.mutate(
+    applyImport.mutate(
       { plan, defaultBin },
       {
         onSuccess: () => haptics.playSuccess(),
@@ -66,7 +66,7 @@ export function ImportScreen({ route }) {
           draft={draft}
           isPartsList={isPartsList}
           defaultBin={defaultBin}
-          isPlanning={planning.isPending}
+          isPlanning={planImport.isPending}
           onChange={setDraft}
           onDefaultBinChange={setChosenBin}
           onPreview={() => previewDraft(draft)}
@@ -74,12 +74,12 @@ export function ImportScreen({ route }) {
         />
       );
     }
-    if (applying.isPending) return <ProgressStep plan={plan} progress={applying.progress} />;
-    if (applying.isSuccess) {
+    if (applyImport.isPending) return <ProgressStep plan={plan} progress={applyImport.progress} />;
+    if (applyImport.isSuccess) {
       return (
         <SummaryStep
           plan={plan}
-          result={applying.data}
+          result={applyImport.data}
           isPartsList={isPartsList}
           onRestart={returnToMapping}
         />
@@ -90,8 +90,8 @@ export function ImportScreen({ route }) {
         plan={plan}
         settings={draft.settings}
         defaultBin={defaultBin}
-        error={applying.error}
-        isPlanning={planning.isPending}
+        error={applyImport.error}
+        isPlanning={planImport.isPending}
         onSettingsChange={(settings) => previewDraft({ ...draft, settings })}
         onImport={applyPlan}
         onBack={returnToMapping}
@@ -99,7 +99,7 @@ export function ImportScreen({ route }) {
     );
   }
 
-  const isUnconfirmed = !applying.isPending && !applying.isSuccess;
+  const isUnconfirmed = !applyImport.isPending && !applyImport.isSuccess;
   return (
     <Screen>
       <Header isModal title={t(isPartsList ? 'projects.import.label' : 'import.title')} />

@@ -10,7 +10,8 @@ import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { LEGACY_ENCODING, MAX_FILE_MEGABYTES } from '../../domain/csv/decodeCsv';
 import { MAX_ROW_COUNT } from '../../domain/csv/readCsv';
-import { usePickImportFile, useReadImportFile } from '../../hooks/useImport';
+import { useReadImportFile } from '../../hooks/useImport';
+import { usePickFile } from '../../hooks/usePickFile';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { StepHeading } from './StepHeading';
 
@@ -22,9 +23,9 @@ const FILE_SOURCES = [
 
 export function PickStep({ isPartsList, onRead }) {
   const { t } = useTranslation();
-  const reading = useReadImportFile({ isPartsList, onSuccess: (draft) => onRead(draft) });
-  const picking = usePickImportFile({ onSuccess: (file) => file && reading.mutate(file) });
-  const { error, variables: file } = reading;
+  const readFile = useReadImportFile({ isPartsList, onSuccess: (draft) => onRead(draft) });
+  const pickFile = usePickFile({ onSuccess: (file) => file && readFile.mutate(file) });
+  const { error, variables: file } = readFile;
   const offersLegacyEncoding = error?.code === 'import.notUtf8';
 
   return (
@@ -65,15 +66,15 @@ export function PickStep({ isPartsList, onRead }) {
         {offersLegacyEncoding && (
           <Button
             label={t('import.pick.readAsLegacy')}
-            onPress={() => reading.mutate({ ...file, encoding: LEGACY_ENCODING })}
+            onPress={() => readFile.mutate({ ...file, encoding: LEGACY_ENCODING })}
           />
         )}
         <Button
           variant={offersLegacyEncoding ? 'secondary' : 'primary'}
           icon="folder-open-outline"
           label={t(error ? 'import.pick.chooseAnother' : 'import.pick.choose')}
-          isLoading={picking.isPending || reading.isPending}
-          onPress={() => picking.mutate()}
+          isLoading={pickFile.isPending || readFile.isPending}
+          onPress={() => pickFile.mutate()}
         />
       </Footer>
     </>

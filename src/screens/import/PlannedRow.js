@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { getPartTitle } from '../../domain/part';
+import { getPartName, getPartSubtitle } from '../../domain/part';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const STATUS_APPEARANCES = {
@@ -17,12 +18,6 @@ const STATUS_APPEARANCES = {
 };
 const PARTS_LIST_STATUSES = { new: 'unlinked', existing: 'linked' };
 
-export const getPartName = (part) => [part.brand, getPartTitle(part)].filter(Boolean).join(' ');
-
-function getDetails({ brand, partNumber, description, categoryName }) {
-  return [partNumber && description, brand, categoryName].filter(Boolean).join(' · ');
-}
-
 /** A row of the file with what the import does with it. */
 export function PlannedRow({ row, defaultBin, isPartsList = false }) {
   const { t } = useTranslation();
@@ -30,7 +25,7 @@ export function PlannedRow({ row, defaultBin, isPartsList = false }) {
   const { part, problem, target, possibleMatch } = row;
   const status = (isPartsList && PARTS_LIST_STATUSES[row.status]) || row.status;
   const { icon, color } = STATUS_APPEARANCES[status];
-  const details = part ? getDetails(part) : '';
+  const details = part ? joinDetails([getPartSubtitle(part), part.brand, part.categoryName]) : '';
   const binNames = isPartsList
     ? []
     : (row.stock ?? []).map((entry) => entry.binName || defaultBin.name);

@@ -38,7 +38,7 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
   const isGuarded = useDoubleTapGuard();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
-  const undoing = useUndoImport();
+  const undoImport = useUndoImport();
   const summary = summarizePlan(plan);
   const { importedCount, skippedRows } = summary;
 
@@ -68,7 +68,7 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
 
   return (
     <>
-      {undoing.isSuccess ? (
+      {undoImport.isSuccess ? (
         <ScrollContent>
           <EmptyState
             icon="arrow-undo-outline"
@@ -90,20 +90,22 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
         />
       )}
       <Footer>
-        {undoing.isError && <Banner tone="error" message={getErrorMessage(t, undoing.error)} />}
+        {undoImport.isError && (
+          <Banner tone="error" message={getErrorMessage(t, undoImport.error)} />
+        )}
         <ButtonRow>
-          {!isPartsList && !undoing.isSuccess && (
+          {!isPartsList && !undoImport.isSuccess && (
             <Button
               variant="secondary"
               label={t('import.summary.undo')}
               disabled={isGuarded}
-              isLoading={undoing.isPending}
-              onPress={() => undoing.mutate(result.operationId)}
+              isLoading={undoImport.isPending}
+              onPress={() => undoImport.mutate(result.operationId)}
             />
           )}
           <Button
             label={t('common.done')}
-            disabled={isGuarded || undoing.isPending}
+            disabled={isGuarded || undoImport.isPending}
             onPress={() => navigation.goBack()}
           />
         </ButtonRow>

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/fields/SearchField';
 import { List } from '../../components/layout/List';
 import { ListRow } from '../../components/layout/ListRow';
 import { Section } from '../../components/layout/Section';
+import { describeBin } from '../../components/parts/binTexts';
 import { GUTTER } from '../../constants/theme';
 import { PAPERS } from '../../domain/labelLayout';
 import { useBinList } from '../../hooks/useBins';
@@ -36,7 +37,7 @@ export function LabelForm({ bins, initialBinId }) {
     setSelectedIds(nextIds);
   }
 
-  const renderHeader = (foundBins) => (
+  const renderHeader = (matchingBins) => (
     <>
       {searchText === '' && (
         <SheetOptions
@@ -46,12 +47,12 @@ export function LabelForm({ bins, initialBinId }) {
           onSkippedCountChange={setSkippedCount}
         />
       )}
-      {foundBins.length > 0 && (
+      {matchingBins.length > 0 && (
         <Section
           title={t('labels.selected', { count: selectedBins.length, total: bins.length })}
           action={{
-            label: t(foundBins.every(isSelected) ? 'labels.selectNone' : 'common.selectAll'),
-            onPress: () => toggleBins(foundBins),
+            label: t(matchingBins.every(isSelected) ? 'labels.selectNone' : 'common.selectAll'),
+            onPress: () => toggleBins(matchingBins),
           }}
           style={styles.section}
         />
@@ -65,9 +66,7 @@ export function LabelForm({ bins, initialBinId }) {
       aria-checked={isSelected(bin)}
       leading={<CheckMark isChecked={isSelected(bin)} />}
       title={bin.name}
-      subtitle={[t('common.partCount', { count: bin.partCount }), bin.note]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={describeBin(t, bin)}
       onPress={() => toggleBins([bin])}
     />
   );
@@ -82,12 +81,12 @@ export function LabelForm({ bins, initialBinId }) {
       />
       <View style={styles.list}>
         <QueryContent query={searchQuery}>
-          {(foundBins) => (
+          {(matchingBins) => (
             <List
-              data={foundBins}
+              data={matchingBins}
               bottomInset={0}
               renderItem={renderBin}
-              ListHeaderComponent={renderHeader(foundBins)}
+              ListHeaderComponent={renderHeader(matchingBins)}
               ListEmptyComponent={
                 <EmptyState
                   icon="search-outline"

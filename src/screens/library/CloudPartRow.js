@@ -5,8 +5,10 @@ import { CloudPartThumbnail } from '../../components/cloud/CloudPartThumbnail';
 import { IconButton } from '../../components/controls/IconButton';
 import { Badge } from '../../components/feedback/Badge';
 import { ListRow } from '../../components/layout/ListRow';
+import { PartSubtitle } from '../../components/parts/PartSubtitle';
 import { Text } from '../../components/Text';
 import { getPartTitle } from '../../domain/part';
+import { joinDetails } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 
 /** `localPart` is the inventory's matching part, if any. */
@@ -14,7 +16,7 @@ export function CloudPartRow({ part, localPart, isCopying, onPress, onOpenMenu }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const title = getPartTitle(part);
-  const origin = [part.brand, part.category].filter(Boolean).join(' · ');
+  const origin = joinDetails([part.brand, part.category]);
 
   const menuButton = (
     <IconButton
@@ -35,11 +37,7 @@ export function CloudPartRow({ part, localPart, isCopying, onPress, onOpenMenu }
       action={part.isOwner ? <Badge label={t('library.yours')} /> : menuButton}
       onPress={onPress}
     >
-      {part.partNumber !== '' && part.description !== '' && (
-        <Text variant="secondary" numberOfLines={2}>
-          {part.description}
-        </Text>
-      )}
+      <PartSubtitle part={part} numberOfLines={2} />
       {origin !== '' && (
         <Text variant="caption" numberOfLines={1}>
           {origin}

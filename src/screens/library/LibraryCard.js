@@ -7,6 +7,7 @@ import { Badge } from '../../components/feedback/Badge';
 import { Card } from '../../components/layout/Card';
 import { Text } from '../../components/Text';
 import { RADII } from '../../constants/theme';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeCoverage } from './describeCoverage';
 
@@ -47,7 +48,7 @@ export const LibraryCard = memo(function LibraryCard({
         <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
           {project.title}
         </Text>
-        <Text variant="caption">{facts.join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(facts)}</Text>
         <View style={styles.coverage}>{coverage && <Badge {...coverage} />}</View>
       </View>
     </Card>

@@ -26,8 +26,8 @@ export function LibraryProjectScreen({ navigation, route }) {
     );
   }
 
-  const isGone = query.data === null;
-  if (query.data || (!isGone && !query.isOffline && !query.error)) {
+  const isUnshared = query.data === null;
+  if (query.data || (!isUnshared && !query.isOffline && !query.error)) {
     return (
       <Screen>
         <Header />
@@ -40,7 +40,7 @@ export function LibraryProjectScreen({ navigation, route }) {
     <Screen>
       <Header />
       <ScrollContent>
-        {isGone ? (
+        {isUnshared ? (
           <EmptyState
             icon="compass-outline"
             title={t('library.project.goneTitle')}

@@ -20,8 +20,7 @@ export function ReportSheet({ targetType, cloudId, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
-  // A failure shows in the sheet, which keeps what was typed.
-  const report = useCreateReport({ onError: undefined });
+  const report = useCreateReport();
 
   function sendReport() {
     const reasonText = [reason, note.trim()].filter(Boolean).join(': ');

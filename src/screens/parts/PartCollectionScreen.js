@@ -5,6 +5,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { describeBin } from '../../components/parts/binTexts';
 import { useBin } from '../../hooks/useBins';
 import { useCategory } from '../../hooks/useCategories';
 import { ROUTES } from '../../navigation/routes';
@@ -27,8 +28,7 @@ export function PartCollectionScreen({ navigation, route }) {
     navigation.navigate(ROUTES.partEdit, { draft });
   }
 
-  const binSummary =
-    bin && [t('common.partCount', { count: bin.partCount }), bin.note].filter(Boolean).join(' · ');
+  const binSummary = bin && describeBin(t, bin);
 
   return (
     <Screen>

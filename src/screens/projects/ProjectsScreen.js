@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../constants/theme';
 import { useProjectCounts, useProjectList } from '../../hooks/useProjects';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { ROUTES } from '../../navigation/routes';
 import { ShoppingBanner } from '../shopping/ShoppingBanner';
@@ -19,17 +20,13 @@ import { ProjectsEmptyState } from './list/ProjectsEmptyState';
 
 export function ProjectsScreen({ navigation }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
   const query = useProjectList(searchText);
   const { data: counts } = useProjectCounts({ enabled: query.isSuccess });
   const tabBarInset = useTabBarInset();
   const hasNoProjects = searchText === '' && !query.isPlaceholderData && query.data?.length === 0;
   const createProject = () => navigation.navigate(ROUTES.projectEdit);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
 
   if (hasNoProjects) {
     return (

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Text } from '../../components/Text';
 import { MAX_QUANTITY } from '../../constants/limits';
 import { useServices } from '../../context/ServicesContext';
-import { getPartTitle } from '../../domain/part';
+import { getPartName, getPartTitle } from '../../domain/part';
 import { useUnsortedBin } from '../../hooks/useBins';
 import { useRestock } from '../../hooks/useShopping';
 
@@ -26,7 +26,7 @@ export function RestockSheet({ purchase, target, isAfterVisit, onClose }) {
   const [quantity, setQuantity] = useState(Math.min(purchase.quantity || 1, MAX_QUANTITY));
   const bin = chosenBin ?? part?.usualBin ?? unsortedBin;
 
-  function submit() {
+  function confirmAddition() {
     const onSuccess = () => {
       haptics.playSuccess();
       onClose();
@@ -41,7 +41,7 @@ export function RestockSheet({ purchase, target, isAfterVisit, onClose }) {
       cancelLabel={t(isAfterVisit ? 'retailer.restock.decline' : 'common.cancel')}
       confirmLabel={t('parts.detail.add', { quantity })}
       isLoading={restock.isPending || restock.isSuccess}
-      onConfirm={submit}
+      onConfirm={confirmAddition}
       onClose={onClose}
     >
       <View style={styles.part}>
@@ -80,7 +80,7 @@ function PossibleMatchField({ parts, chosenPart, onChange }) {
         {parts.map((part) => (
           <OptionCard
             key={part.id}
-            label={`${part.brand} ${part.partNumber}`.trim()}
+            label={getPartName(part)}
             description={part.description}
             isSelected={part.id === chosenPart?.id}
             onPress={() => onChange(part)}

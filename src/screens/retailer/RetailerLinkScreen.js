@@ -30,7 +30,7 @@ export function RetailerLinkScreen({ navigation }) {
     }
   }
 
-  function submit(linkText) {
+  function submitLink(linkText) {
     lookup.mutate(linkText, { onSuccess: openResult });
   }
 
@@ -45,7 +45,7 @@ export function RetailerLinkScreen({ navigation }) {
       return;
     }
     setText(pastedText);
-    submit(pastedText);
+    submitLink(pastedText);
   }
 
   return (
@@ -64,7 +64,7 @@ export function RetailerLinkScreen({ navigation }) {
           value={text}
           error={lookup.isError && t('retailer.link.invalid')}
           onChangeText={changeText}
-          onSubmitEditing={() => submit(text)}
+          onSubmitEditing={() => submitLink(text)}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -88,7 +88,7 @@ export function RetailerLinkScreen({ navigation }) {
         <Button
           label={t('retailer.link.continue')}
           isLoading={lookup.isPending || lookup.isSuccess}
-          onPress={() => submit(text)}
+          onPress={() => submitLink(text)}
         />
       </Footer>
     </Screen>

@@ -7,6 +7,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/Text';
 import { MAX_QUANTITY } from '../../constants/limits';
 import { findQuantityProblem } from '../../domain/bagIntake';
+import { joinDetails } from '../../domain/text';
 
 /** What the user should know or may change before a bag is added. Most bags show nothing. */
 export function BagNotices({ session, label, lookup, plan, unsortedBin }) {
@@ -23,7 +24,7 @@ export function BagNotices({ session, label, lookup, plan, unsortedBin }) {
       {part && !isOnlyExactMatch && (
         <View style={styles.match}>
           <Text variant="secondary" numberOfLines={1} style={styles.matchText}>
-            {[part.brand || t('scan.choice.noBrand'), part.description].filter(Boolean).join(' · ')}
+            {joinDetails([part.brand || t('scan.choice.noBrand'), part.description])}
           </Text>
           <Button variant="text" label={t('scan.match.change')} onPress={choosePart} />
         </View>
@@ -45,12 +46,12 @@ export function BagNotices({ session, label, lookup, plan, unsortedBin }) {
           })}
         />
       )}
-      {part?.waitingQuantity > 0 && (
+      {part?.unsortedImportQuantity > 0 && (
         <>
           <Banner
             icon="cube-outline"
             message={t('scan.waiting.message', {
-              count: part.waitingQuantity,
+              count: part.unsortedImportQuantity,
               bin: unsortedBin.name,
             })}
           />

@@ -9,6 +9,7 @@ import { IconTile } from '../../components/layout/IconTile';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { BinPickerSheet } from '../../components/sheets/BinPickerSheet';
 import { planBagIntake } from '../../domain/bagIntake';
+import { joinDetails } from '../../domain/text';
 import { useUnsortedBin } from '../../hooks/useBins';
 import { BagNotices } from './BagNotices';
 import { ScanPanel } from './ScanPanel';
@@ -25,7 +26,7 @@ export function BagPanel({ session, label, lookup }) {
   const { part, bin, quantity, movedQuantity } = plan;
   const openPicker = () => setIsPickerOpen(true);
 
-  function submit() {
+  function confirmAddition() {
     session.addBag({ label, partId: part?.id ?? null, bin, quantity, movedQuantity });
   }
 
@@ -42,7 +43,7 @@ export function BagPanel({ session, label, lookup }) {
         <Button
           label={describeAction(t, plan)}
           isLoading={session.isAdding}
-          onPress={bin ? submit : openPicker}
+          onPress={bin ? confirmAddition : openPicker}
         />
       }
       onClose={session.closeScan}
@@ -86,7 +87,7 @@ function describePart(t, part, label) {
   const details = part
     ? [t('scan.knownPart'), t('stock.onHand', { count: part.totalQuantity })]
     : [t('parts.edit.newTitle'), label.brand];
-  return details.filter(Boolean).join(' · ');
+  return joinDetails(details);
 }
 
 function describeAction(t, { bin, quantity, movedQuantity }) {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconTile } from '../../components/layout/IconTile';
 import { ListRow } from '../../components/layout/ListRow';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
+import { joinDetails } from '../../domain/text';
 import { ScanPanel } from './ScanPanel';
 
 /** Calls `onSelect` with the id of one of `parts`, or with null for a new part. */
@@ -23,9 +24,10 @@ export function PartChoicePanel({ label, parts, onSelect, onClose }) {
             hasChevron
             leading={<PartThumbnail part={part} size={42} />}
             title={part.brand || t('scan.choice.noBrand')}
-            subtitle={[part.description, t('stock.onHand', { count: part.totalQuantity })]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([
+              part.description,
+              t('stock.onHand', { count: part.totalQuantity }),
+            ])}
             onPress={() => onSelect(part.id)}
           />
         ))}

@@ -38,7 +38,7 @@ export function useScanSession() {
   const undoBag = useUndoBag({
     onSuccess(_result, bag) {
       setAddedBags((bags) => bags.filter((addedBag) => addedBag !== bag));
-      tracker.forgetCode(bag.payload);
+      tracker.clearCode(bag.payload);
       showSnackbar(t('stock.undone'));
     },
   });

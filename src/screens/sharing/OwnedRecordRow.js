@@ -8,6 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/layout/ListRow';
 import { RADII } from '../../constants/theme';
 import { getPartTitle } from '../../domain/part';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ROUTES } from '../../navigation/routes';
 
@@ -36,7 +37,7 @@ export function OwnedRecordRow({ targetType, record, isOffline, onRemove }) {
         )
       }
       title={title}
-      subtitle={[record.brand, sharedOn].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([record.brand, sharedOn])}
       onPress={isProject ? openProject : undefined}
       action={
         <Button

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PartSubtitle } from '../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { getPartTitle } from '../../domain/part';
+import { joinDetails } from '../../domain/text';
 import { usePublishPart } from '../../hooks/useSharing';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { PublishSheet } from './PublishSheet';
@@ -18,7 +20,7 @@ export function PublishPartSheet({ part, onClose }) {
       showSnackbar(t('sharing.part.published'));
     },
   });
-  const origin = [part.brand, part.categoryName].filter(Boolean).join(' · ');
+  const origin = joinDetails([part.brand, part.categoryName]);
 
   return (
     <PublishSheet
@@ -33,9 +35,7 @@ export function PublishPartSheet({ part, onClose }) {
         <PartThumbnail part={part} size={64} />
         <View style={styles.texts}>
           <Text variant="rowTitle">{getPartTitle(part)}</Text>
-          {part.partNumber !== '' && part.description !== '' && (
-            <Text variant="secondary">{part.description}</Text>
-          )}
+          <PartSubtitle part={part} />
           {origin !== '' && <Text variant="caption">{origin}</Text>}
         </View>
       </View>

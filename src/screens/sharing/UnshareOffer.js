@@ -6,7 +6,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShareStatus, useUnshareProject } from '../../hooks/useSharing';
 
-/** The state of an UnshareOffer. `runBefore(deleteProject)` deletes only once unsharing is done. */
+/** The state of an UnshareOffer. `unshareBefore(deleteProject)` deletes only once unsharing is done. */
 export function useUnshareOffer(project) {
   const isOnline = useIsOnline();
   const { hasOtherOwner } = useShareStatus(project);
@@ -15,7 +15,7 @@ export function useUnshareOffer(project) {
   const isShown = project.shareState !== 'local' && !hasOtherOwner;
   const isAvailable = isOnline && project.shareState !== 'publishing';
 
-  function runBefore(deleteProject) {
+  function unshareBefore(deleteProject) {
     if (isShown && isAvailable && isSelected) {
       unshare.mutate(project.id, { onSuccess: deleteProject });
     } else {
@@ -29,7 +29,7 @@ export function useUnshareOffer(project) {
     isSelected,
     isPending: unshare.isPending,
     toggle: () => setIsSelected(!isSelected),
-    runBefore,
+    unshareBefore,
   };
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ButtonListRow } from '../../components/layout/ButtonListRow';
 import { ROW_TILE_SIZE } from '../../components/layout/ListRow';
+import { PartSubtitle } from '../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { FindAtRetailerButton } from '../../components/retailer/FindAtRetailerButton';
 import { Text } from '../../components/Text';
@@ -17,7 +18,7 @@ import { showRestockSheet } from '../../stores/restockStore';
 export const ShoppingRow = memo(function ShoppingRow({ item }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { part, partNumber, description, quantity } = item;
+  const { part, quantity } = item;
 
   const thumbnail = (
     <View>
@@ -36,11 +37,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item }) {
       accessibilityHint={t('retailer.restock.action')}
       onPress={() => showRestockSheet(item)}
     >
-      {partNumber !== '' && description !== '' && (
-        <Text variant="secondary" numberOfLines={1}>
-          {description}
-        </Text>
-      )}
+      <PartSubtitle part={item} numberOfLines={1} />
       <Text variant="caption" numberOfLines={2}>
         {describeReason(t, item)}
       </Text>

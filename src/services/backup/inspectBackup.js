@@ -1,7 +1,7 @@
 import {
   getContentCounts,
   listPhotoPaths,
-  runTrialTransaction,
+  runRolledBackTransaction,
 } from '../../database/backupRepository';
 import { replaceAllRows, withOpenBackup } from './readBackup';
 
@@ -22,7 +22,7 @@ export function inspectBackup(services, options) {
       await progress.completePhotoFile();
     }
 
-    return runTrialTransaction(services.database, async (transaction) => {
+    return runRolledBackTransaction(services.database, async (transaction) => {
       const { foreignShareCount } = await replaceAllRows(transaction, context);
       const includedPaths = new Set(photoFiles);
       const photoPaths = await listPhotoPaths(transaction);

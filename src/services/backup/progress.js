@@ -22,7 +22,7 @@ export function createProgressTracker({ onProgress, signal }) {
     if (signal?.aborted) throw new DomainError('backup.canceled', 'signal was aborted');
   }
 
-  function advance(work) {
+  function addCompletedWork(work) {
     completedWork += work;
     const percent = Math.min(100, Math.floor((completedWork / totalWork) * 100));
     if (percent > reportedPercent) {
@@ -37,7 +37,7 @@ export function createProgressTracker({ onProgress, signal }) {
     setTotal({ rowCount, photoFileCount }) {
       totalWork = rowCount + photoFileCount * ROWS_PER_PHOTO_FILE;
     },
-    completeRows: (rowCount) => advance(rowCount),
-    completePhotoFile: () => advance(ROWS_PER_PHOTO_FILE),
+    completeRows: (rowCount) => addCompletedWork(rowCount),
+    completePhotoFile: () => addCompletedWork(ROWS_PER_PHOTO_FILE),
   };
 }

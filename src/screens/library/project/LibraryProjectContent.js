@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { PhotoHeaderList } from '../../../components/projects/PhotoHeaderList';
+import { ProjectSegments } from '../../../components/projects/ProjectSegments';
 import { StepView } from '../../../components/projects/StepView';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../context/ServicesContext';
@@ -73,11 +73,9 @@ export function LibraryProjectContent({ project, lines, localProject }) {
   const summary = (
     <View style={styles.summary}>
       <LibraryProjectSummary project={project} lines={lines} localProject={localProject} />
-      <SegmentedControl
-        options={[
-          { value: 'lines', label: t('projects.segments.lines', { count: lines.length }) },
-          { value: 'steps', label: t('projects.segments.steps', { count: project.steps.length }) },
-        ]}
+      <ProjectSegments
+        lineCount={lines.length}
+        stepCount={project.steps.length}
         value={segment}
         onChange={setSegment}
       />

@@ -1,27 +1,20 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { RADII } from '../../../constants/theme';
-import { createStylesHook, useTheme } from '../../../hooks/useTheme';
+import { createStylesHook } from '../../../hooks/useTheme';
 
-export function ActionTile({ icon, label, isLoading = false, onPress, ...props }) {
+export function ActionTile({ icon, label, onPress, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
-      onPress={isLoading ? undefined : onPress}
+
+      onPress={onPress}
       style={styles.tile}
       {...props}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden size={20} color={colors.onSurface} />
-      ) : (
-        <Icon name={icon} />
-      )}
+      <Icon name={icon} />
       <Text variant="badge" maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </Text>

@@ -16,7 +16,7 @@ export function AddToBinSheet({ part, onClose }) {
   const [quantity, setQuantity] = useState(1);
   const bin = chosenBin ?? unsortedBin;
 
-  function submit() {
+  function confirmAddition() {
     const onSuccess = (operationId) => {
       showUndoSnackbar(t('stock.added', { quantity, bin: bin.name }), operationId);
       onClose();
@@ -29,7 +29,7 @@ export function AddToBinSheet({ part, onClose }) {
       title={t('parts.detail.addToBin')}
       confirmLabel={t('parts.detail.add', { quantity })}
       isLoading={addStock.isPending}
-      onConfirm={submit}
+      onConfirm={confirmAddition}
       onClose={onClose}
     >
       <BinField bin={bin} onChange={setChosenBin} />

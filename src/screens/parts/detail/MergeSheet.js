@@ -5,7 +5,7 @@ import { RowCard } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { getPartTitle } from '../../../domain/part';
+import { getPartName } from '../../../domain/part';
 import { useMergeParts } from '../../../hooks/useParts';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
@@ -26,7 +26,7 @@ export function MergeSheet({ part, duplicate, onClose }) {
   const renderPart = (item, subtitle) => (
     <ListRow
       leading={<PartThumbnail part={item} size={42} />}
-      title={[item.brand, getPartTitle(item)].filter(Boolean).join(' ')}
+      title={getPartName(item)}
       subtitle={subtitle}
     />
   );

@@ -28,7 +28,7 @@ export function MoveStockSheet({ partId, entries, onClose }) {
     if (targetBin?.id === binId) setTargetBin(null);
   }
 
-  function submit() {
+  function confirmMove() {
     setIsSubmitted(true);
     if (!targetBin) return;
     const onSuccess = (operationId) => {
@@ -46,7 +46,7 @@ export function MoveStockSheet({ partId, entries, onClose }) {
       title={t('parts.detail.moveStock')}
       confirmLabel={t('parts.detail.move', { quantity })}
       isLoading={moveStock.isPending}
-      onConfirm={submit}
+      onConfirm={confirmMove}
       onClose={onClose}
     >
       <SelectField

@@ -1,25 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../../components/controls/Touchable';
+import { PartSubtitle } from '../../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
-import { PhotoViewer } from '../../../components/photos/PhotoViewer';
+import { PhotoButton } from '../../../components/photos/PhotoButton';
 import { Text } from '../../../components/Text';
 import { getPartTitle } from '../../../domain/part';
+import { joinDetails } from '../../../domain/text';
 
 const THUMBNAIL_SIZE = 84;
 const LONG_TEXT_LENGTH = 40;
 
 export function PartSummary({ part }) {
   const { t } = useTranslation();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const title = getPartTitle(part);
-  const origin = [part.brand, part.categoryName].filter(Boolean).join(' · ');
-  const description = part.partNumber !== '' && part.description !== '' && (
-    <Text selectable color="onSurfaceVariant">
-      {part.description}
-    </Text>
+  const origin = joinDetails([part.brand, part.categoryName]);
+  const description = (
+    <PartSubtitle selectable part={part} variant="body" color="onSurfaceVariant" />
   );
   const isDescriptionBelow = part.description.length > LONG_TEXT_LENGTH;
   const thumbnail = <PartThumbnail part={part} size={THUMBNAIL_SIZE} />;
@@ -28,9 +25,9 @@ export function PartSummary({ part }) {
     <View style={styles.summary}>
       <View style={styles.row}>
         {part.photoPath ? (
-          <Touchable aria-label={t('photos.view')} onPress={() => setIsViewerOpen(true)}>
+          <PhotoButton photo={{ path: part.photoPath }} label={t('photos.view')}>
             {thumbnail}
-          </Touchable>
+          </PhotoButton>
         ) : (
           thumbnail
         )}
@@ -51,9 +48,6 @@ export function PartSummary({ part }) {
         </View>
       </View>
       {isDescriptionBelow && description}
-      {isViewerOpen && (
-        <PhotoViewer photos={[{ path: part.photoPath }]} onClose={() => setIsViewerOpen(false)} />
-      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { getPartTitle } from '../../../domain/part';
+import { joinDetails } from '../../../domain/text';
 
 export function MatchingPartSheet({ part, isSaving, onOpen, onSaveAnyway, onClose }) {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function MatchingPartSheet({ part, isSaving, onOpen, onSaveAnyway, onClos
         <ListRow
           leading={<PartThumbnail part={part} />}
           title={getPartTitle(part)}
-          subtitle={[part.brand, onHand].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([part.brand, onHand])}
         />
       </RowCard>
     </Sheet>

@@ -50,7 +50,7 @@ export function PartForm({ initialValues }) {
     leaveForm(result.partId);
   }
 
-  function submit({ allowsDuplicate }) {
+  function submitForm({ allowsDuplicate }) {
     return form.handleSubmit((values) =>
       savePart.mutate({ values, allowsDuplicate }, { onSuccess: handleSaved }),
     )();
@@ -113,7 +113,7 @@ export function PartForm({ initialValues }) {
             Boolean(savePart.data?.partId) ||
             Boolean(photoDrafts.pendingSource)
           }
-          onPress={() => submit({ allowsDuplicate: false })}
+          onPress={() => submitForm({ allowsDuplicate: false })}
         />
       </Footer>
       <LeaveGuard ref={leaveGuardRef} isActive={form.formState.isDirty} />
@@ -125,7 +125,7 @@ export function PartForm({ initialValues }) {
             setMatchingPart(null);
             leaveForm(matchingPart.id);
           }}
-          onSaveAnyway={() => submit({ allowsDuplicate: true })}
+          onSaveAnyway={() => submitForm({ allowsDuplicate: true })}
           onClose={() => setMatchingPart(null)}
         />
       )}

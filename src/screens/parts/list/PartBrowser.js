@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { SearchField } from '../../../components/fields/SearchField';
 import { List } from '../../../components/layout/List';
 import { GUTTER } from '../../../constants/theme';
 import { usePartList } from '../../../hooks/usePartList';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { usePreferences } from '../../../stores/preferencesStore';
 import { FilterChips } from './FilterChips';
 import { SelectablePartRow } from './SelectablePartRow';
@@ -23,7 +24,6 @@ import { SortSheet } from './SortSheet';
  */
 export function PartBrowser({ store, header, fixedFilter, emptyState, bottomInset }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
   const [isSortOpen, setIsSortOpen] = useState(false);
   const sort = usePreferences((preferences) => preferences.partSort);
   const searchText = useStore(store, (state) => state.searchText);
@@ -35,15 +35,12 @@ export function PartBrowser({ store, header, fixedFilter, emptyState, bottomInse
     () => ({ searchText, ...chipFilter, ...fixedFilter }),
     [searchText, chipFilter, fixedFilter],
   );
+  const listRef = useScrollReset(JSON.stringify([filter, sort]));
   const query = usePartList({ filter, sort });
   const renderItem = useCallback(
     ({ item }) => <SelectablePartRow part={item} store={store} />,
     [store],
   );
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, sort]);
 
   const noMatchState = (
     <EmptyState

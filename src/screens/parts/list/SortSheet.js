@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
+import { PART_SORT_FIELDS } from '../../../domain/part';
 import { setPreferences, usePreferences } from '../../../stores/preferencesStore';
-
-const SORT_FIELDS = ['partNumber', 'brand', 'category', 'description', 'quantity'];
 
 export function SortSheet({ onClose }) {
   const { t } = useTranslation();
@@ -14,7 +13,10 @@ export function SortSheet({ onClose }) {
   return (
     <ChoiceSheet
       title={t('parts.sort.title')}
-      options={SORT_FIELDS.map((field) => ({ value: field, label: t(`parts.fields.${field}`) }))}
+      options={PART_SORT_FIELDS.map((field) => ({
+        value: field,
+        label: t(`parts.fields.${field}`),
+      }))}
       value={sort.field}
       onChange={(field) => changeSort({ field })}
       onClose={onClose}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { getProjectPhotoPaths } from '../../../domain/project';
+import { joinDetails } from '../../../domain/text';
 import { useDeleteProject } from '../../../hooks/useProjects';
 import { showSnackbar } from '../../../stores/snackbarStore';
 import { UnshareOffer, useUnshareOffer } from '../../sharing/UnshareOffer';
@@ -37,7 +38,7 @@ export function DeleteProjectSheet({ project, onClose }) {
       message={t('projects.deletion.message')}
       confirmLabel={t('common.delete')}
       isLoading={deletion.isPending || unshareOffer.isPending}
-      onConfirm={() => unshareOffer.runBefore(confirmDeletion)}
+      onConfirm={() => unshareOffer.unshareBefore(confirmDeletion)}
       onClose={onClose}
     >
       {losses.length > 0 && (
@@ -45,7 +46,7 @@ export function DeleteProjectSheet({ project, onClose }) {
           tone="error"
           icon="trash-outline"
           title={t('projects.deletion.losses')}
-          message={losses.join(' · ')}
+          message={joinDetails(losses)}
         />
       )}
       <UnshareOffer offer={unshareOffer} />

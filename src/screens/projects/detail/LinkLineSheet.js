@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { getMatchedParts } from '../../../domain/matching';
 import { getPartTitle } from '../../../domain/part';
 import { createLinePurchase } from '../../../domain/shopping';
+import { joinDetails } from '../../../domain/text';
 import { showRestockSheet } from '../../../stores/restockStore';
 
 /** What a free-text line offers: its matching parts, any other part, or counting it in as new. */
@@ -37,9 +38,7 @@ export function LinkLineSheet({ line, onLink, onClose }) {
             isDense
             leading={<PartThumbnail part={part} size={42} />}
             title={t('projects.link.linkTo', { part: getPartTitle(part) })}
-            subtitle={[part.brand, t('stock.onHand', { count: part.totalQuantity })]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([part.brand, t('stock.onHand', { count: part.totalQuantity })])}
             onPress={() => {
               onClose();
               linkPart(part);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ButtonListRow } from '../../../components/layout/ButtonListRow';
 import { ROW_TILE_SIZE } from '../../../components/layout/ListRow';
+import { PartSubtitle } from '../../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { Text } from '../../../components/Text';
 import { getMatchedParts } from '../../../domain/matching';
@@ -23,11 +24,7 @@ export function ProjectLineRow({ line, action, onPress }) {
       button={action}
       onPress={onPress && (() => onPress(line))}
     >
-      {line.partNumber !== '' && line.description !== '' && (
-        <Text variant="secondary" numberOfLines={1}>
-          {line.description}
-        </Text>
-      )}
+      <PartSubtitle part={line} numberOfLines={1} />
       <Text variant="caption" numberOfLines={3}>
         {describeLineStock(t, line)}
       </Text>

@@ -14,7 +14,7 @@ export function ProjectMenu({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const duplication = useDuplicateProject();
-  const shoppingListChange = useSetProjectOnShoppingList();
+  const setOnShoppingList = useSetProjectOnShoppingList();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const shoppingListKey = `projects.shoppingList.${project.isOnShoppingList ? 'remove' : 'add'}`;
@@ -29,7 +29,7 @@ export function ProjectMenu({ project }) {
   }
 
   function toggleShoppingList() {
-    shoppingListChange.mutate(
+    setOnShoppingList.mutate(
       { projectId: project.id, isOnShoppingList: !project.isOnShoppingList },
       { onSuccess: () => showSnackbar(t(`${shoppingListKey}.done`)) },
     );

@@ -1,7 +1,12 @@
-/** "Have 8, need 10 · in B2", with "+1" for each further bin that holds the part. */
+import { formatBinNames } from '../../../components/parts/binTexts';
+import { joinDetails } from '../../../domain/text';
+
+/** "Have 8, need 10 · in B2". */
 export function describeLineStock(t, { onHandQuantity, requiredQty, binName, binCount }) {
   const quantities = t('projects.line.haveNeed', { have: onHandQuantity, need: requiredQty });
   if (!binName) return quantities;
-  const bin = binCount > 1 ? `${binName} +${binCount - 1}` : binName;
-  return `${quantities} · ${t('projects.line.inBin', { bin })}`;
+  return joinDetails([
+    quantities,
+    t('projects.line.inBin', { bin: formatBinNames({ binName, binCount }) }),
+  ]);
 }

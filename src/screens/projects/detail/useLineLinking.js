@@ -9,7 +9,7 @@ import { showSnackbar } from '../../../stores/snackbarStore';
 export function useLineLinking(projectId) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const linking = useLinkLinesToParts();
+  const linkLinesToParts = useLinkLinesToParts();
 
   return function linkLines(links) {
     const partIdsByLineId = new Map(links.map(({ line, part }) => [line.id, part.id]));
@@ -21,6 +21,6 @@ export function useLineLinking(projectId) {
           : t('projects.link.allDone', { count: links.length }),
       );
     };
-    linking.mutate({ projectId, partIdsByLineId }, { onSuccess });
+    linkLinesToParts.mutate({ projectId, partIdsByLineId }, { onSuccess });
   };
 }

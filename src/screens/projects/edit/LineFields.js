@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/controls/IconButton';
 import { List } from '../../../components/layout/List';
 import { ListRow } from '../../../components/layout/ListRow';
+import { PartSubtitle } from '../../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet';
 import { Text } from '../../../components/Text';
@@ -67,11 +68,7 @@ export function LineFields({ form, isBusy, onImport }) {
           />
         }
       >
-        {line.partNumber !== '' && line.description !== '' && (
-          <Text variant="secondary" numberOfLines={1}>
-            {line.description}
-          </Text>
-        )}
+        <PartSubtitle part={line} numberOfLines={1} />
         <Text variant="caption">
           {line.partId
             ? t('stock.onHand', { count: line.onHandQuantity })

@@ -6,9 +6,9 @@ import { Banner } from '../../../components/feedback/Banner';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { StepperField } from '../../../components/fields/StepperField';
 import { FormTextField } from '../../../components/fields/TextField';
-import { getPartTitle } from '../../../domain/part';
+import { getPartSubtitle, getPartTitle } from '../../../domain/part';
 import { projectLineSchema } from '../../../domain/project';
-import { FormSheet } from './FormSheet';
+import { ItemFormSheet } from './ItemFormSheet';
 
 /**
  * The quantity of a line, and the texts of a free-text one. `existingQty` is what the project
@@ -22,11 +22,11 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
   const codeProps = { autoCorrect: false, returnKeyType: 'next' };
 
   return (
-    <FormSheet
+    <ItemFormSheet
       form={form}
       title={isLinked ? getPartTitle(line) : t('projects.line.freeTextTitle')}
-      message={isLinked && line.partNumber !== '' && line.description}
-      submitLabel={t(isNew ? 'projects.line.add' : 'common.done')}
+      message={isLinked && getPartSubtitle(line)}
+      confirmLabel={t(isNew ? 'projects.line.add' : 'common.done')}
       onSubmit={(values) => onSubmit({ ...line, ...values })}
       onClose={onClose}
     >
@@ -79,6 +79,6 @@ export function LineSheet({ line, isNew, existingQty, onSubmit, onClose }) {
       {existingQty > 0 && (
         <Banner message={t('projects.line.alreadyNeeded', { count: existingQty })} />
       )}
-    </FormSheet>
+    </ItemFormSheet>
   );
 }

@@ -25,7 +25,7 @@ export function PhotosField({ form, photoDrafts }) {
   } = useListField(form, 'photoPaths');
   const [menuIndex, setMenuIndex] = useState(null);
   const [viewerIndex, setViewerIndex] = useState(null);
-  const freeCount = MAX_PROJECT_PHOTO_COUNT - paths.length;
+  const remainingCount = MAX_PROJECT_PHOTO_COUNT - paths.length;
   const getName = (index) =>
     t('projects.photos.name', { position: index + 1, total: paths.length });
 
@@ -68,10 +68,10 @@ export function PhotosField({ form, photoDrafts }) {
             ))}
           </View>
         )}
-        {freeCount > 0 && (
+        {remainingCount > 0 && (
           <PhotoSourceButtons
             photoDrafts={photoDrafts}
-            limit={freeCount}
+            limit={remainingCount}
             onAdd={(path) => updateItems((items) => [...items, path])}
           />
         )}

@@ -24,7 +24,7 @@ export function ProjectForm({ project, initialSegment = 'details' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const saving = useSaveProject();
+  const saveProject = useSaveProject();
   const photoDrafts = usePhotoDrafts(getProjectPhotoPaths(project));
   const leaveGuardRef = useRef(null);
   const [segment, setSegment] = useState(initialSegment);
@@ -34,7 +34,8 @@ export function ProjectForm({ project, initialSegment = 'details' }) {
     resolver: zodResolver(projectSchema),
   });
   const [lines, steps] = useWatch({ control: form.control, name: ['lines', 'steps'] });
-  const isBusy = saving.isPending || saving.isSuccess || photoDrafts.pendingSource !== null;
+  const isBusy =
+    saveProject.isPending || saveProject.isSuccess || photoDrafts.pendingSource !== null;
 
   function showSegment(nextSegment) {
     Keyboard.dismiss();
@@ -49,9 +50,9 @@ export function ProjectForm({ project, initialSegment = 'details' }) {
     if (nextRoute) navigation.navigate(nextRoute, { projectId });
   }
 
-  function submit(nextRoute) {
+  function submitForm(nextRoute) {
     const saveValues = (values) =>
-      saving.mutate(
+      saveProject.mutate(
         { ...values, id: project.id },
         { onSuccess: (projectId) => leaveForm(projectId, nextRoute) },
       );
@@ -78,12 +79,12 @@ export function ProjectForm({ project, initialSegment = 'details' }) {
       <View style={styles.fields}>
         {segment === 'details' && <DetailsFields form={form} photoDrafts={photoDrafts} />}
         {segment === 'lines' && (
-          <LineFields form={form} isBusy={isBusy} onImport={() => submit(ROUTES.import)} />
+          <LineFields form={form} isBusy={isBusy} onImport={() => submitForm(ROUTES.import)} />
         )}
         {segment === 'steps' && <StepFields form={form} photoDrafts={photoDrafts} />}
       </View>
       <Footer>
-        <Button label={t('common.save')} isLoading={isBusy} onPress={() => submit()} />
+        <Button label={t('common.save')} isLoading={isBusy} onPress={() => submitForm()} />
       </Footer>
       <LeaveGuard ref={leaveGuardRef} isActive={form.formState.isDirty} />
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/fields/TextField';
 import { stepSchema } from '../../../domain/project';
 import { PhotoField } from '../../../components/photos/PhotoField';
-import { FormSheet } from './FormSheet';
+import { ItemFormSheet } from './ItemFormSheet';
 
 export function StepSheet({ step, number, photoDrafts, onSubmit, onClose }) {
   const { t } = useTranslation();
@@ -15,10 +15,10 @@ export function StepSheet({ step, number, photoDrafts, onSubmit, onClose }) {
     resolver: zodResolver(stepSchema),
   });
   return (
-    <FormSheet
+    <ItemFormSheet
       form={form}
       title={t('projects.steps.name', { number })}
-      submitLabel={t('common.done')}
+      confirmLabel={t('common.done')}
       isBusy={photoDrafts.pendingSource !== null}
       onSubmit={onSubmit}
       onClose={onClose}
@@ -38,6 +38,6 @@ export function StepSheet({ step, number, photoDrafts, onSubmit, onClose }) {
           <PhotoField photoPath={field.value} photoDrafts={photoDrafts} onChange={field.onChange} />
         )}
       />
-    </FormSheet>
+    </ItemFormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../../../components/layout/Card';
 import { ProjectThumbnail } from '../../../components/projects/ProjectThumbnail';
 import { ReadinessBadge, ReadinessBar } from '../../../components/projects/Readiness';
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../domain/text';
 import { ROUTES } from '../../../navigation/routes';
 import { ShareBadge } from '../../sharing/ShareBadge';
 
@@ -28,7 +29,7 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
         <Text variant="button" numberOfLines={3}>
           {project.title}
         </Text>
-        <Text variant="caption">{counts.join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(counts)}</Text>
         <View style={styles.badges}>
           <ReadinessBadge shortfall={project.shortfall} />
           <ShareBadge shareState={project.shareState} />

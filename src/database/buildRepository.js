@@ -1,6 +1,6 @@
 import { groupBy } from '../domain/collections';
+import { createProjectDeletedError } from './missingRecordErrors';
 import { USUAL_BIN_ORDER } from './partRepository';
-import { createProjectDeletedError } from './projectLineRepository';
 import { getProject, setProjectOnShoppingList } from './projectRepository';
 import { undoOperation } from './stockOperations';
 import { recordOperation } from './stockRepository';

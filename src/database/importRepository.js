@@ -35,17 +35,6 @@ export async function getUndoData(database, operationId) {
   return JSON.parse(record.undoData);
 }
 
-/** Finds one of these parts that was edited, holds stock or is required by a project. */
-export function findPartInUse(database, partIds) {
-  return database.getFirst(
-    `SELECT part_number AS partNumber, description FROM part WHERE id IN ${JSON_LIST} AND (
-       updated_at <> created_at OR total_quantity > 0
-       OR EXISTS (SELECT 1 FROM project_line WHERE part_id = part.id)
-     ) LIMIT 1`,
-    [JSON.stringify(partIds)],
-  );
-}
-
 /** Finds one of these bins and categories that holds a part. Returns `{ name }` or null. */
 export function findContainerInUse(database, { binIds, categoryIds }) {
   return database.getFirst(

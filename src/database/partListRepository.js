@@ -1,6 +1,6 @@
 import { parseSearchTerms } from '../domain/partSearch';
 import { createIndexOrder, createScanOrder } from './partOrder';
-import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_ORDER } from './partRepository';
+import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_NAME } from './partRepository';
 
 /**
  * @typedef {object} PartFilter
@@ -75,8 +75,7 @@ function selectSegmentRows(database, { condition, binId, keys, isDescending, aft
     `SELECT ${PART_SUMMARY_COLUMNS}, json_array(${keys}) AS sortKey,
        (SELECT count(*) FROM stock_entry WHERE part_id = part.id) AS binCount,
        (SELECT quantity FROM stock_entry WHERE part_id = part.id AND bin_id = ?) AS binQuantity,
-       (SELECT bin.name FROM stock_entry JOIN bin ON bin.id = bin_id WHERE part_id = part.id
-        ORDER BY stock_entry.quantity = 0, ${USUAL_BIN_ORDER} LIMIT 1) AS binName
+       ${USUAL_BIN_NAME} AS binName
      FROM part ${JOIN_CATEGORY}
      WHERE part.rowid IN (
        SELECT rowid FROM part WHERE ${condition.sql} AND ${afterCondition} ORDER BY ${order} LIMIT ?

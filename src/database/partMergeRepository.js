@@ -1,23 +1,21 @@
 import { MAX_QUANTITY } from '../constants/limits';
 import { DomainError } from '../domain/DomainError';
 import { getFieldsToFill } from '../domain/part';
-import { deletePartRows, getPart, updateParts } from './partRepository';
+import { createPartDeletedError } from './missingRecordErrors';
+import { deletePartRows } from './partDeletionRepository';
+import { getPart, updateParts } from './partRepository';
 import { transferStockAndHistory } from './stockRepository';
 
 /**
- * Folds the source part into the target: its stock, history and project lines, and the fields that
+ * Merges the source part into the target: its stock, history and project lines, and the fields that
  * the target leaves blank. Returns the source's photo paths, to delete after the commit if unused.
  */
 export function mergePartRows(database, { sourcePartId, targetPartId }) {
   return database.transaction(async (transaction) => {
     const source = await getPart(transaction, sourcePartId);
     const target = await getPart(transaction, targetPartId);
-    if (!source || !target) {
-      throw new DomainError(
-        'stock.partDeleted',
-        `part ${sourcePartId} or ${targetPartId} does not exist`,
-      );
-    }
+    if (!source) throw createPartDeletedError(sourcePartId);
+    if (!target) throw createPartDeletedError(targetPartId);
 
     await transferStockAndHistory(transaction, { sourcePartId, targetPartId });
     await transferProjectLines(transaction, { sourcePartId, targetPartId });

@@ -1,10 +1,10 @@
-import { DomainError } from '../domain/DomainError';
 import { createMatchKey, createPartIndex } from '../domain/matching';
 import { getPartTitle, partSchema } from '../domain/part';
 import { createPartSearchFields } from '../domain/partSearch';
 import { createSortKey, normalizeSearchText } from '../domain/text';
 import { parseOrThrow } from '../domain/validation';
 import { getAllInBatches, insertRows, JSON_LIST, updateRows } from './batch';
+import { createPartDeletedError } from './missingRecordErrors';
 import { replacePartStock } from './stockOperations';
 
 /** What a list row or thumbnail needs. Select from `part`, with `JOIN_CATEGORY`. */
@@ -17,6 +17,11 @@ export const JOIN_CATEGORY = 'LEFT JOIN category ON category.id = part.category_
 
 /** The order of a part's bins. The first is its usual bin: the fullest one that is not Unsorted. */
 export const USUAL_BIN_ORDER = 'bin.is_unsorted, stock_entry.quantity DESC, bin.sort_key';
+
+/** A column expression: the name of the part's usual bin, preferring one that holds stock. */
+export const USUAL_BIN_NAME = `(
+  SELECT bin.name FROM stock_entry JOIN bin ON bin.id = bin_id WHERE part_id = part.id
+  ORDER BY stock_entry.quantity = 0, ${USUAL_BIN_ORDER} LIMIT 1)`;
 
 const SELECT_PARTS = `SELECT ${PART_SUMMARY_COLUMNS}, part.category_id AS categoryId,
   datasheet_url AS datasheetUrl, retailer_product_id AS retailerProductId,
@@ -58,6 +63,15 @@ export async function loadPartIndex(database, candidates) {
     [...new Set(candidates.map(createMatchKey))],
   );
   return createPartIndex(parts);
+}
+
+/** The id of the oldest part that was captured from this listing, or null. */
+export async function findPartIdByProductId(database, productId) {
+  const part = await database.getFirst(
+    'SELECT id FROM part WHERE retailer_product_id = ? ORDER BY created_at LIMIT 1',
+    [productId],
+  );
+  return part?.id ?? null;
 }
 
 /** Up to `limit` brands in use that start with `prefix`. */
@@ -103,7 +117,7 @@ export function savePart(database, { id, stock, ...fields }) {
     } else if (await transaction.getFirst('SELECT 1 FROM part WHERE id = ?', [id])) {
       await updateParts(transaction, [part]);
     } else {
-      throw new DomainError('stock.partDeleted', `part ${id} does not exist`);
+      throw createPartDeletedError(id);
     }
     if (stock) await replacePartStock(transaction, { partId: part.id, stock });
     return part.id;
@@ -119,35 +133,6 @@ export async function setPartsCategory(database, { partIds, categoryId }) {
      WHERE id IN ${JSON_LIST}`,
     [categoryId, Date.now(), categoryId, categoryId, JSON.stringify(partIds)],
   );
-}
-
-/** What deleting the parts would take with it. */
-export async function getDeletionImpact(database, partIds) {
-  const params = [JSON.stringify(partIds)];
-  const { totalQuantity } = await database.getFirst(
-    `SELECT total(total_quantity) AS totalQuantity FROM part WHERE id IN ${JSON_LIST}`,
-    params,
-  );
-  const projects = await database.getAll(
-    `SELECT title FROM project
-     WHERE id IN (SELECT project_id FROM project_line WHERE part_id IN ${JSON_LIST})
-     ORDER BY updated_at DESC`,
-    params,
-  );
-  return { totalQuantity, projectTitles: projects.map((project) => project.title) };
-}
-
-/** Their project lines become free text. Returns their photo paths, to delete after the commit. */
-export function deletePartRows(database, partIds) {
-  return database.transaction(async (transaction) => {
-    const params = [JSON.stringify(partIds)];
-    const photos = await transaction.getAll(
-      `SELECT photo_path AS path FROM part WHERE photo_path IS NOT NULL AND id IN ${JSON_LIST}`,
-      params,
-    );
-    await transaction.run(`DELETE FROM part WHERE id IN ${JSON_LIST}`, params);
-    return photos.map((photo) => photo.path);
-  });
 }
 
 async function loadCategoryKeys(database, parts) {

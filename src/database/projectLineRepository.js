@@ -1,9 +1,9 @@
-import { DomainError } from '../domain/DomainError';
 import { mergeProjectLines, projectLineSchema } from '../domain/project';
 import { calculateShortfall } from '../domain/shortfall';
 import { parseOrThrow } from '../domain/validation';
 import { insertRows, JSON_LIST } from './batch';
-import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_ORDER } from './partRepository';
+import { createPartDeletedError, createProjectDeletedError } from './missingRecordErrors';
+import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_NAME } from './partRepository';
 
 /**
  * @typedef {object} ProjectLine
@@ -26,8 +26,7 @@ export async function listProjectLines(database, projectId) {
     `SELECT line.id AS lineId, line.required_qty AS requiredQty, line.brand AS lineBrand,
        line.part_number AS linePartNumber, line.free_text AS freeText, ${PART_SUMMARY_COLUMNS},
        (SELECT count(*) FROM stock_entry WHERE part_id = part.id AND quantity > 0) AS binCount,
-       (SELECT bin.name FROM stock_entry JOIN bin ON bin.id = bin_id WHERE part_id = part.id
-        ORDER BY stock_entry.quantity = 0, ${USUAL_BIN_ORDER} LIMIT 1) AS binName
+       ${USUAL_BIN_NAME} AS binName
      FROM project_line AS line LEFT JOIN part ON part.id = line.part_id ${JOIN_CATEGORY}
      WHERE line.project_id = ? ORDER BY line.position`,
     [projectId],
@@ -139,11 +138,5 @@ async function assertPartsExist(transaction, partIds) {
     'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM part)',
     [JSON.stringify(partIds)],
   );
-  if (missingPart) {
-    throw new DomainError('stock.partDeleted', `part ${missingPart.id} does not exist`);
-  }
-}
-
-export function createProjectDeletedError(projectId) {
-  return new DomainError('projects.projectDeleted', `project ${projectId} does not exist`);
+  if (missingPart) throw createPartDeletedError(missingPart.id);
 }

@@ -1,5 +1,5 @@
 import { createPart, getStockByBinName, openTestServices } from '../../dev/testing/inventory';
-import { deletePartRows } from './partRepository';
+import { deletePartRows } from './partDeletionRepository';
 import { addProjectLines, linkProjectLines, listProjectLines } from './projectLineRepository';
 import { saveProject } from './projectRepository';
 

@@ -2,11 +2,8 @@ import { projectSchema } from '../domain/project';
 import { normalizeSearchText } from '../domain/text';
 import { parseOrThrow } from '../domain/validation';
 import { insertRows, JSON_LIST } from './batch';
-import {
-  createProjectDeletedError,
-  listProjectLines,
-  replaceProjectLines,
-} from './projectLineRepository';
+import { createProjectDeletedError } from './missingRecordErrors';
+import { listProjectLines, replaceProjectLines } from './projectLineRepository';
 
 /**
  * @returns {Promise<object | null>} The project, with `photoPaths`, `steps` as

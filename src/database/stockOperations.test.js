@@ -5,7 +5,7 @@ import {
   openTestServices,
 } from '../../dev/testing/inventory';
 import { deleteBin, updateBin } from './binRepository';
-import { deletePartRows } from './partRepository';
+import { deletePartRows } from './partDeletionRepository';
 import { listStockHistory } from './stockHistoryRepository';
 import {
   adjustStock,

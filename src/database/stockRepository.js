@@ -3,6 +3,7 @@ import { groupBy, splitIntoBatches, sumBy } from '../domain/collections';
 import { DomainError } from '../domain/DomainError';
 import { getPartTitle } from '../domain/part';
 import { BATCH_SIZE, insertRows } from './batch';
+import { createPartDeletedError } from './missingRecordErrors';
 
 // Every quantity change goes through this module, so each stock entry equals the sum of its
 // movements.
@@ -65,8 +66,7 @@ function combineChanges(changes) {
 
 async function applyBatch(transaction, operationId, changes) {
   const entries = await calculateEntries(transaction, changes);
-  const invalidEntry = entries.find((entry) => !isValidEntry(entry));
-  if (invalidEntry) throw await createStockError(transaction, invalidEntry);
+  await assertValidEntries(transaction, entries);
 
   const now = Date.now();
   const isRemoved = (entry) => entry.removesEmptyEntry && entry.quantity === 0;
@@ -118,8 +118,11 @@ async function calculateEntries(transaction, changes) {
   }));
 }
 
-function isValidEntry({ binName, quantity }) {
-  return binName !== null && quantity >= 0 && quantity <= MAX_QUANTITY;
+async function assertValidEntries(transaction, entries) {
+  const invalidEntry = entries.find(
+    ({ binName, quantity }) => binName === null || quantity < 0 || quantity > MAX_QUANTITY,
+  );
+  if (invalidEntry) throw await createStockError(transaction, invalidEntry);
 }
 
 async function createStockError(transaction, entry) {
@@ -130,7 +133,7 @@ async function createStockError(transaction, entry) {
     'SELECT part_number AS partNumber, description FROM part WHERE id = ?',
     [partId],
   );
-  if (!part) return new DomainError('stock.partDeleted', `part ${partId} does not exist`);
+  if (!part) return createPartDeletedError(partId);
 
   return new DomainError(
     quantity < 0 ? 'stock.belowZero' : 'stock.aboveMaximum',
@@ -161,8 +164,7 @@ export function transferStockAndHistory(database, { sourcePartId, targetPartId }
       [targetPartId, sourcePartId],
     );
     const entries = await calculateEntries(transaction, changes);
-    const invalidEntry = entries.find((entry) => !isValidEntry(entry));
-    if (invalidEntry) throw await createStockError(transaction, invalidEntry);
+    await assertValidEntries(transaction, entries);
 
     await transaction.run(
       `INSERT INTO stock_entry (part_id, bin_id, quantity, id, created_at, updated_at)

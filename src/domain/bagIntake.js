@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from '../constants/limits';
-import { createMatchKey, findMatchingPart } from './matching';
+import { createMatchKey, findMatchingPart, getMatchedParts } from './matching';
 
 /**
  * Decides which part a bag holds.
@@ -15,7 +15,7 @@ export function matchBagLabel(partIndex, { brand, partNumber }) {
   const isExact = match.kind === 'exact';
   // Only an equal brand tells parts with the same number apart.
   const isAmbiguous = parts.length > 1 && !(isExact && brand !== '');
-  const part = isAmbiguous ? null : (match.part ?? match.parts?.[0]);
+  const part = isAmbiguous ? null : getMatchedParts(match)[0];
   return { parts, partId: part?.id ?? null, isExact, isAmbiguous };
 }
 

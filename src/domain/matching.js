@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import { createNameKey, normalizeUnicode } from './text';
 
 /** @typedef {{ brand: string, partNumber: string, description: string }} PartIdentity */
@@ -13,9 +14,7 @@ export function createMatchKey({ partNumber, description }) {
  * @returns {Map<string, PartIdentity[]>} The parts by match key.
  */
 export function createPartIndex(parts) {
-  const partIndex = new Map();
-  parts.forEach((part) => addToPartIndex(partIndex, part));
-  return partIndex;
+  return groupBy(parts, createMatchKey);
 }
 
 export function addToPartIndex(partIndex, part) {

@@ -4,8 +4,8 @@ import { useShowError } from './useShowError';
 export function useNameErrorHandler(form) {
   const showError = useShowError();
   return (error) => {
-    if (error.code === 'validation.alreadyExists')
-      form.setError('name', { message: 'alreadyExists' });
+    const isDuplicate = error.code === 'validation.alreadyExists';
+    if (isDuplicate) form.setError('name', { message: 'alreadyExists' });
     else showError(error);
   };
 }

@@ -1,11 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import {
-  getDeletionImpact,
-  getPart,
-  listBrands,
-  setPartsCategory,
-} from '../database/partRepository';
+import { getDeletionImpact } from '../database/partDeletionRepository';
+import { getPart, listBrands, setPartsCategory } from '../database/partRepository';
 import { deleteParts, mergeParts, savePartForm } from '../services/parts';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { resolveBinId } from '../database/binRepository';
 import { listStockHistory } from '../database/stockHistoryRepository';
 import { adjustStock, movePartsToBin, moveStock, undoOperation } from '../database/stockOperations';
-import { recordOperation } from '../database/stockRepository';
+import { addStock } from '../services/restock';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useLocalMutation, useLocalPagedQuery, useTask } from './useLocalData';
 
@@ -35,14 +34,8 @@ export function useAdjustStock() {
   return useTask(({ database }, change) => adjustStock(database, change));
 }
 
-/** Takes `{ partId, bin, quantity }`, where `bin` is a BinChoice. Returns the operation's id. */
 export function useAddStock() {
-  return useLocalMutation(({ database }, { partId, bin, quantity }) =>
-    database.transaction(async (transaction) => {
-      const changes = [{ partId, binId: await resolveBinId(transaction, bin), delta: quantity }];
-      return recordOperation(transaction, { reason: 'restock', changes });
-    }),
-  );
+  return useLocalMutation(({ database }, addition) => addStock(database, addition));
 }
 
 export function useMoveStock() {

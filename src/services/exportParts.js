@@ -3,25 +3,13 @@ import { formatLocalIsoDate } from '../domain/dates';
 import { DomainError } from '../domain/DomainError';
 import { appendPartRows, createPartSheets } from '../domain/xlsx/partSheets';
 import { writeWorkbook } from '../domain/xlsx/writeWorkbook';
+import { writeCacheFile } from './cacheFile';
 import { createThrottledYield } from './yieldToEventLoop';
 
 const WORKBOOK_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   uti: 'org.openxmlformats.spreadsheetml.sheet',
 };
-
-async function writeCacheFile(fileStore, fileName, sheets) {
-  let file = null;
-  try {
-    file = await fileStore.createCacheFile(fileName);
-    const write = (bytes) => file.write(bytes);
-    await writeWorkbook(sheets, { write, yieldControl: createThrottledYield() });
-    return await file.close();
-  } catch (error) {
-    await file?.discard();
-    throw new DomainError('export.writeFailed', `writing ${fileName} failed: ${error.message}`);
-  }
-}
 
 /**
  * Writes the parts to an .xlsx file and opens the share sheet.
@@ -34,6 +22,10 @@ export async function exportParts({ database, fileStore, shareSheet }, { partIds
   if (sheets[0].rows.length === 0) throw new DomainError('export.noParts', 'no part to export');
 
   const fileName = `${t('export.fileName', { date: formatLocalIsoDate(new Date()) })}.xlsx`;
-  const uri = await writeCacheFile(fileStore, fileName, sheets);
+  const { uri } = await writeCacheFile(fileStore, fileName, (write) =>
+    writeWorkbook(sheets, { write, yieldControl: createThrottledYield() }),
+  ).catch((error) => {
+    throw new DomainError('export.writeFailed', `writing ${fileName} failed: ${error.message}`);
+  });
   await shareSheet.shareFile(uri, { ...WORKBOOK_TYPE, title: t('settings.export.title') });
 }

@@ -1,4 +1,4 @@
-import { findPartIdByProductId } from '../database/retailerRepository';
+import { findPartIdByProductId } from '../database/partRepository';
 import { DomainError } from '../domain/DomainError';
 import { findShortLink, parseRetailerLink } from '../domain/retailerLink';
 

@@ -1,8 +1,9 @@
 import { resolveBinId } from '../database/binRepository';
 import { ensureCategories } from '../database/categoryRepository';
+import { deletePartRows } from '../database/partDeletionRepository';
 import { mergePartRows } from '../database/partMergeRepository';
-import { deletePartRows, loadPartIndex, savePart } from '../database/partRepository';
-import { findMatchingPart } from '../domain/matching';
+import { loadPartIndex, savePart } from '../database/partRepository';
+import { findMatchingPart, getMatchedParts } from '../domain/matching';
 import { deleteUnusedPhotos } from './photos';
 
 /**
@@ -17,14 +18,14 @@ export function savePartForm({ database }, { values, allowsDuplicate = false }) 
   return database.transaction(async (transaction) => {
     if (!values.id && !allowsDuplicate) {
       const match = findMatchingPart(await loadPartIndex(transaction, [values]), values);
-      if (match.kind !== 'none') return { matchingPart: match.part ?? match.parts[0] };
+      if (match.kind !== 'none') return { matchingPart: getMatchedParts(match)[0] };
     }
 
     const stock = [];
     for (const { bin, quantity } of values.stock) {
       const isUntouchedDefaultRow = bin.id === null && quantity === 0;
-      if (!isUntouchedDefaultRow)
-        stock.push({ binId: await resolveBinId(transaction, bin), quantity });
+      if (isUntouchedDefaultRow) continue;
+      stock.push({ binId: await resolveBinId(transaction, bin), quantity });
     }
     const categoryId = await resolveCategoryId(transaction, values.category);
     return { partId: await savePart(transaction, { ...values, categoryId, stock }) };

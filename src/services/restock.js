@@ -1,5 +1,6 @@
 import { resolveBinId } from '../database/binRepository';
-import { deletePartRows, getPart, loadPartIndex, savePart } from '../database/partRepository';
+import { deletePartRows } from '../database/partDeletionRepository';
+import { getPart, loadPartIndex, savePart } from '../database/partRepository';
 import { linkProjectLines } from '../database/projectLineRepository';
 import { undoOperation } from '../database/stockOperations';
 import { recordOperation } from '../database/stockRepository';
@@ -21,6 +22,14 @@ export async function findRestockTarget(database, purchase) {
     : { part: null, possibleParts: parts };
 }
 
+/** `bin` is a BinChoice. Returns the operation's id. */
+export function addStock(database, { partId, bin, quantity }) {
+  return database.transaction(async (transaction) => {
+    const changes = [{ partId, binId: await resolveBinId(transaction, bin), delta: quantity }];
+    return recordOperation(transaction, { reason: 'restock', changes });
+  });
+}
+
 /**
  * Adds a Purchase to stock and links its lines, in one transaction.
  *
@@ -34,9 +43,7 @@ export function restockPurchase({ database }, { purchase, partId, bin, quantity 
     const targetId = partId ?? (await savePart(transaction, { brand, partNumber, description }));
     await linkProjectLines(transaction, { lineIds, partId: targetId });
 
-    const binId = await resolveBinId(transaction, bin);
-    const changes = [{ partId: targetId, binId, delta: quantity }];
-    const operationId = await recordOperation(transaction, { reason: 'restock', changes });
+    const operationId = await addStock(transaction, { partId: targetId, bin, quantity });
     return { operationId, createdPartId: partId ? null : targetId };
   });
 }

@@ -1,12 +1,11 @@
 import { getBin, getUnsortedBin, resolveBinId } from '../database/binRepository';
-import { findPartInUse } from '../database/importRepository';
-import { deletePartRows, getPart, loadPartIndex, savePart } from '../database/partRepository';
-import { listUnsortedMovements } from '../database/scanRepository';
+import { deleteCreatedParts } from '../database/partDeletionRepository';
+import { getPart, loadPartIndex, savePart } from '../database/partRepository';
+import { listUnsortedMovements } from '../database/stockHistoryRepository';
 import { undoOperation } from '../database/stockOperations';
 import { recordOperation } from '../database/stockRepository';
 import { calculateUnsortedImportQuantity, matchBagLabel } from '../domain/bagIntake';
 import { DomainError } from '../domain/DomainError';
-import { getPartTitle } from '../domain/part';
 
 /**
  * What the inventory knows about a bag.
@@ -65,14 +64,6 @@ export function addBag(database, { label, partId, bin, quantity, movedQuantity =
 export function undoBag(database, { operationId, createdPartId }) {
   return database.transaction(async (transaction) => {
     await undoOperation(transaction, operationId);
-    if (!createdPartId) return;
-
-    const usedPart = await findPartInUse(transaction, [createdPartId]);
-    if (usedPart) {
-      throw new DomainError('scan.undoConflict', `part ${createdPartId} changed after the scan`, {
-        name: getPartTitle(usedPart),
-      });
-    }
-    await deletePartRows(transaction, [createdPartId]);
+    if (createdPartId) await deleteCreatedParts(transaction, [createdPartId], 'scan.undoConflict');
   });
 }

@@ -1,5 +1,5 @@
 import { API_ERRORS, ignoreNotFound } from '../api/errors';
-import { createProjectDeletedError } from '../database/projectLineRepository';
+import { createProjectDeletedError } from '../database/missingRecordErrors';
 import { getProject } from '../database/projectRepository';
 import { markFailed, markLocal, markPublishing, markShared } from '../database/shareRepository';
 import { DomainError } from '../domain/DomainError';

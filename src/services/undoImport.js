@@ -1,10 +1,6 @@
-import {
-  deleteContainers,
-  findContainerInUse,
-  findPartInUse,
-  getUndoData,
-} from '../database/importRepository';
-import { deletePartRows, getParts, updateParts } from '../database/partRepository';
+import { deleteContainers, findContainerInUse, getUndoData } from '../database/importRepository';
+import { deleteCreatedParts } from '../database/partDeletionRepository';
+import { getParts, updateParts } from '../database/partRepository';
 import { undoOperation } from '../database/stockOperations';
 import { DomainError } from '../domain/DomainError';
 import { getPartTitle } from '../domain/part';
@@ -35,9 +31,7 @@ export function undoImport(database, operationId) {
     await undoOperation(transaction, operationId);
     const undoData = await getUndoData(transaction, operationId);
 
-    const usedPart = await findPartInUse(transaction, undoData.partIds);
-    if (usedPart) throw createConflictError(getPartTitle(usedPart));
-    await deletePartRows(transaction, undoData.partIds);
+    await deleteCreatedParts(transaction, undoData.partIds, 'import.undoConflict');
     await revertFills(transaction, undoData.fills);
 
     const usedContainer = await findContainerInUse(transaction, undoData);

@@ -103,7 +103,7 @@ export function ImportScreen({ route }) {
   return (
     <Screen>
       <Header isModal title={t(isPartsList ? 'projects.import.label' : 'import.title')} />
-      {isUnconfirmed && <StepIndicator step={plan ? 3 : draft ? 2 : 1} />}
+      {isUnconfirmed && <StepIndicator step={getStepNumber(draft, plan)} />}
       {renderStep()}
       <LeaveGuard
         isActive={Boolean(draft) && isUnconfirmed}
@@ -114,4 +114,9 @@ export function ImportScreen({ route }) {
       />
     </Screen>
   );
+}
+
+function getStepNumber(draft, plan) {
+  if (plan) return 3;
+  return draft ? 2 : 1;
 }

@@ -10,6 +10,7 @@ import { BACKUP_TABLES } from '../../domain/backup/tables';
 import { createZipWriter } from '../../domain/backup/zipWriter';
 import { formatLocalIsoDate } from '../../domain/dates';
 import { getPhotoFilePaths } from '../../domain/photoPath';
+import { writeCacheFile } from '../cacheFile';
 import { getOwnerId } from '../installIdentity';
 import { createProgressTracker } from './progress';
 
@@ -78,9 +79,7 @@ export async function createBackup(services, { preferences, ...options }) {
   const ownerId = await getOwnerId(services).catch(() => null);
   const createdAt = Date.now();
   const progress = createProgressTracker(options);
-  const file = await fileStore.createCacheFile(createFileName(new Date(createdAt)));
-  try {
-    const write = (bytes) => file.write(bytes);
+  return writeCacheFile(fileStore, createFileName(new Date(createdAt)), async (write) => {
     const zip = createZipWriter({ write, yieldControl: progress.yieldControl });
     const { tables, photoPaths } = await writeSnapshot(database, { zip, progress });
     const writtenPaths = await writePhotoFiles(fileStore, photoPaths, { zip, progress });
@@ -96,11 +95,8 @@ export async function createBackup(services, { preferences, ...options }) {
     await zip.finish();
 
     const missingPhotoCount = photoPaths.filter((path) => !writtenPaths.has(path)).length;
-    return { uri: await file.close(), createdAt, missingPhotoCount };
-  } catch (error) {
-    await file.discard();
-    throw error;
-  }
+    return { createdAt, missingPhotoCount };
+  });
 }
 
 /** Creates a backup and opens the share sheet with it. `title` names the sheet on Android. */

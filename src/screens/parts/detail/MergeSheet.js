@@ -9,7 +9,7 @@ import { getPartName } from '../../../domain/part';
 import { useMergeParts } from '../../../hooks/useParts';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
-/** Confirms that `duplicate` is folded into `part`. */
+/** Confirms that `duplicate` is merged into `part`. */
 export function MergeSheet({ part, duplicate, onClose }) {
   const { t } = useTranslation();
   const mergeParts = useMergeParts();

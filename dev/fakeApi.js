@@ -71,9 +71,9 @@ export function createFakeApi() {
     },
 
     /** Deletes a project or part with its photos, as a moderator would. */
-    forgetRecord: library.deleteRecord,
+    deleteRecord: library.deleteRecord,
     /** Deletes a photo, as the expiry of an unused upload would. */
-    forgetPhoto: library.photoStore.deletePhoto,
+    deletePhoto: library.photoStore.deletePhoto,
 
     // Records are listed newest first, as their owners see them.
     listProjects: () => listRecords('project'),

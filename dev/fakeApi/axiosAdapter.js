@@ -47,9 +47,6 @@ export function createAxiosAdapter(sendRequest) {
       config.signal?.addEventListener('abort', () => reject(new CanceledError(null, config)));
       sendRequest(parseRequest(config), config.timeout).then(resolve, reject);
     });
-    if (!reply.errorCode) {
-      config.onUploadProgress?.({ loaded: 1, total: 1, progress: 1, upload: true });
-    }
     return settleResponse(config, reply);
   };
 }

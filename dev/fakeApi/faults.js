@@ -37,7 +37,6 @@ function createDeferred() {
 export function createFaultInjector(applyRequest) {
   let latencyMs = 0;
   let hasOutage = false;
-  let refusalStatus = null;
   const interceptors = new Set();
 
   function addInterceptor(matcher, intercept) {
@@ -65,9 +64,6 @@ export function createFaultInjector(applyRequest) {
     if (hasOutage) {
       return NETWORK_FAILURE;
     }
-    if (refusalStatus) {
-      return createProblemResponse({ status: refusalStatus });
-    }
     const interceptor = takeInterceptor(request);
     return interceptor ? interceptor.intercept(request) : applyRequest(request);
   }
@@ -80,10 +76,6 @@ export function createFaultInjector(applyRequest) {
     /** While true, every request fails with a network error. */
     setOutage(value) {
       hasOutage = value;
-    },
-    /** Answers every request with `status`, such as 403, 429 or 503, until set to null. */
-    setRefusal(status) {
-      refusalStatus = status;
     },
 
     /**

@@ -1,11 +1,10 @@
-import { openDatabase } from '../../src/database/openDatabase';
 import { listPartIds } from '../../src/database/partListRepository';
 import { summarizePlan } from '../../src/domain/csv/importPlanner';
 import { findAmbiguousQuantity } from '../../src/domain/csv/importSettings';
 import { i18n } from '../../src/i18n/i18n';
 import { exportParts } from '../../src/services/exportParts';
-import { createTestServices } from '../testing/createTestServices';
 import { importCsv, listImportedParts } from '../testing/importCsv';
+import { openTestServices } from '../testing/inventory';
 
 const { t } = i18n;
 
@@ -31,8 +30,7 @@ function listNotices({ table, settings }, possibleMatchRows) {
 
 /** Runs the app's import on `content` in an empty in-memory database, and describes the result. */
 export async function inspectCsvContent(content, { searchText, includesWorkbook, ...options }) {
-  const testServices = createTestServices();
-  const services = { ...testServices, database: await openDatabase(testServices) };
+  const services = await openTestServices();
   const result = await importCsv(services, content, options);
   const { importedCount, skippedRows, possibleMatchRows } = summarizePlan(result.plan);
   const partIds = await listPartIds(services.database, { searchText });

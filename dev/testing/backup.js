@@ -5,18 +5,14 @@ import { PHOTO_DIRECTORY } from '../../src/domain/photoPath';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { inspectBackup } from '../../src/services/backup/inspectBackup';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';
-import { storePhoto } from '../../src/services/photos';
 import { importCsv } from './importCsv';
 import { createPart, openTestServices } from './inventory';
-
-export function storeTestPhoto(services, content) {
-  return storePhoto(services, services.fileStore.addCacheFile('photo.jpg', content));
-}
+import { createPhoto } from './photos';
 
 /** An install with parts, an import, a project and three photos, all named after `name`. */
-export async function openWorkshop(name) {
+export async function openSeededInstall(name) {
   const services = await openTestServices();
-  const photoPath = await storeTestPhoto(services, `${name} part photo`);
+  const photoPath = await createPhoto(services, `${name} part photo`);
   const partId = await createPart(services.database, {
     partNumber: `${name}-555`,
     category: `${name} timers`,
@@ -26,8 +22,8 @@ export async function openWorkshop(name) {
   await importCsv(services, `MPN,Description,Qty\n${name}-R1,4.7 kΩ resistor,100`);
   const projectId = await saveProject(services.database, {
     title: `${name} synth`,
-    photoPaths: [await storeTestPhoto(services, `${name} cover photo`)],
-    steps: [{ text: 'Solder', photoPath: await storeTestPhoto(services, `${name} step photo`) }],
+    photoPaths: [await createPhoto(services, `${name} cover photo`)],
+    steps: [{ text: 'Solder', photoPath: await createPhoto(services, `${name} step photo`) }],
     lines: [
       { partId, requiredQty: 2 },
       { description: 'Speaker', requiredQty: 1 },

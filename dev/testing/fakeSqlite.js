@@ -1,24 +1,10 @@
 import Database from 'better-sqlite3';
 
 const WRITE_STATEMENT_PATTERN = /^\s*(WITH\b.*\b)?(INSERT|UPDATE|DELETE|REPLACE)\s/is;
-const NUMBERED_PARAMETER_PATTERN = /\?\d/;
 
-function convertValue(value) {
-  return typeof value === 'boolean' ? Number(value) : (value ?? null);
-}
-
-/** Converts expo-sqlite's parameters (an array, or `{ $name: value }`) to better-sqlite3's. */
-function convertParameters(sql, parameters = []) {
-  if (!Array.isArray(parameters)) {
-    return Object.fromEntries(
-      Object.entries(parameters).map(([name, value]) => [name.slice(1), convertValue(value)]),
-    );
-  }
-  const values = parameters.map(convertValue);
-  if (NUMBERED_PARAMETER_PATTERN.test(sql)) {
-    return Object.fromEntries(values.map((value, index) => [index + 1, value]));
-  }
-  return values;
+/** expo-sqlite binds booleans and undefined, which better-sqlite3 refuses. */
+function convertParameters(parameters = []) {
+  return parameters.map((value) => (typeof value === 'boolean' ? Number(value) : (value ?? null)));
 }
 
 /**
@@ -49,7 +35,7 @@ export function createFakeSqlite({ filePath = ':memory:' } = {}) {
   }
 
   function runStatement(sql, parameters) {
-    const result = database.prepare(sql).run(convertParameters(sql, parameters));
+    const result = database.prepare(sql).run(convertParameters(parameters));
     return { changes: result.changes, lastInsertRowId: result.lastInsertRowid };
   }
 
@@ -59,7 +45,7 @@ export function createFakeSqlite({ filePath = ':memory:' } = {}) {
       runStatement(sql, parameters);
       return [];
     }
-    return Array.from(statement.all(convertParameters(sql, parameters)));
+    return Array.from(statement.all(convertParameters(parameters)));
   }
 
   const connection = {

@@ -9,8 +9,6 @@ async function openWithTable() {
 
 test.each([
   ['positional', 'SELECT ? AS value', ['a'], 'a'],
-  ['numbered', 'SELECT ?1 || ?1 AS value', ['a'], 'aa'],
-  ['named', 'SELECT $name AS value', { $name: 'a' }, 'a'],
   ['boolean', 'SELECT ? AS value', [true], 1],
 ])('binds %s parameters as expo-sqlite does', async (_kind, sql, parameters, expectedValue) => {
   const { connection } = await openWithTable();

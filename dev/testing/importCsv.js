@@ -3,8 +3,7 @@ import { createImportDraft, hasIdentityColumn } from '../../src/domain/csv/impor
 import { DomainError } from '../../src/domain/DomainError';
 import { importParts } from '../../src/services/importParts';
 import { planImport, readImportFile } from '../../src/services/planImport';
-
-export const DEFAULT_BIN = { id: null, name: 'Unsorted' };
+import { DEFAULT_BIN } from './inventory';
 
 /**
  * Takes `content` (a string or bytes) through the import's steps up to the preview, with the

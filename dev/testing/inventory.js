@@ -4,6 +4,9 @@ import { openDatabase } from '../../src/database/openDatabase';
 import { getPart, savePart } from '../../src/database/partRepository';
 import { createTestServices } from './createTestServices';
 
+/** The BinChoice of the default bin, before it exists. */
+export const DEFAULT_BIN = { id: null, name: 'Unsorted' };
+
 /** The services of a fresh install, with the opened `database`. */
 export async function openTestServices(overrides) {
   const services = createTestServices(overrides);

@@ -1,24 +1,13 @@
-import { Buffer } from 'node:buffer';
-
 import { getProject, saveProject } from '../../src/database/projectRepository';
-import { storePhoto } from '../../src/services/photos';
 import { startServices } from '../../src/services/startServices';
 import { createTestServices } from './createTestServices';
+import { createPhoto } from './photos';
 
 /** The started services of a fresh install that talks to `fakeApi`. */
 export function startConnectedServices(fakeApi) {
   const services = createTestServices({ apiAdapter: fakeApi.adapter });
   services.fileStore.setDownloadHandler(fakeApi.downloadPhoto);
   return startServices(services);
-}
-
-/** Stores a photo whose bytes are `content`, and returns its path. */
-export function createPhoto(services, content) {
-  return storePhoto(services, services.fileStore.addCacheFile('photo.jpg', content));
-}
-
-export async function readPhoto({ fileStore }, photoPath) {
-  return Buffer.from(await fileStore.readBytes(photoPath)).toString();
 }
 
 /** Saves "Night light" with two photos, a step and a free-text line. Returns its id. */

@@ -17,9 +17,9 @@ import { deleteParts, mergeParts } from '../../src/services/parts';
 import { deleteProject } from '../../src/services/projects';
 import { addBag, undoBag } from '../../src/services/scanning';
 import { undoImport } from '../../src/services/undoImport';
-import { storeTestPhoto } from './backup';
-import { DEFAULT_BIN, importCsv } from './importCsv';
-import { createPart, getBinId } from './inventory';
+import { importCsv } from './importCsv';
+import { createPart, DEFAULT_BIN, getBinId } from './inventory';
+import { createPhoto } from './photos';
 
 // Few names and mostly small quantities, so that operations meet on the same records.
 const binName = fc.constantFrom('A1', 'A10', 'Ära "2"');
@@ -60,7 +60,7 @@ const OPERATIONS = {
       description: text,
       category: option ? 'Résistances' : undefined,
       minimumQuantity: option ? null : quantity,
-      photoPath: option ? null : await storeTestPhoto(services, photo),
+      photoPath: option ? null : await createPhoto(services, photo),
       stock: { [binName]: quantity },
     });
   },
@@ -70,7 +70,7 @@ const OPERATIONS = {
     const stock = [{ binId: await getBinId(database, binName), quantity }];
     await savePart(database, { ...part, brand: text, stock });
   },
-  async adjust(services, { index, binName, quantity, option }) {
+  async adjustStock(services, { index, binName, quantity, option }) {
     const { operationId } = await adjustStock(services.database, {
       partId: await pickId(services, 'part', index),
       binId: await getBinId(services.database, binName),
@@ -78,7 +78,7 @@ const OPERATIONS = {
     });
     return () => undoOperation(services.database, operationId);
   },
-  async move(services, { index, binName, otherBinName, quantity, option }) {
+  async moveStock(services, { index, binName, otherBinName, quantity, option }) {
     const { database } = services;
     const partId = await pickId(services, 'part', index);
     const sourceBinId = await getBinId(database, binName);
@@ -88,7 +88,7 @@ const OPERATIONS = {
       : await movePartsToBin(database, { partIds: [partId], targetBinId });
     return () => undoOperation(database, operationId);
   },
-  async scan(services, { index, partNumber, quantity, option }) {
+  async scanBag(services, { index, partNumber, quantity, option }) {
     const result = await addBag(services.database, {
       label: { brand: '', partNumber },
       partId: option ? await pickId(services, 'part', index) : null,
@@ -97,7 +97,7 @@ const OPERATIONS = {
     });
     return () => undoBag(services.database, result);
   },
-  async import(services, { partNumber, quantity, index }) {
+  async importCsv(services, { partNumber, quantity, index }) {
     const csv = `MPN,Category,Bin,Qty\n${partNumber},ICs,A1,${quantity}\nC-${index},,,${index}`;
     const { operationId } = await importCsv(services, csv);
     return () => undoImport(services.database, operationId);
@@ -107,22 +107,22 @@ const OPERATIONS = {
     await saveProject(services.database, {
       title: `Synth ${text}`,
       description: text,
-      photoPaths: [await storeTestPhoto(services, photo)],
-      steps: [{ text, photoPath: option ? await storeTestPhoto(services, photo) : null }],
+      photoPaths: [await createPhoto(services, photo)],
+      steps: [{ text, photoPath: option ? await createPhoto(services, photo) : null }],
       lines: [
         { partId, requiredQty: quantity + 1 },
         { description: 'Speaker', requiredQty: 1 },
       ],
     });
   },
-  async build(services, { index }) {
+  async buildProject(services, { index }) {
     const { database } = services;
     const projectId = await pickId(services, 'project', index);
     const { picks } = planBuild((await getProjectToBuild(database, projectId)).lines, 1);
     const operationId = await recordBuild(database, { projectId, buildCount: 1, picks });
     return () => undoBuild(database, operationId);
   },
-  async merge(services, { index, otherIndex }) {
+  async mergeParts(services, { index, otherIndex }) {
     const sourcePartId = await pickId(services, 'part', index);
     const targetPartId = await pickId(services, 'part', otherIndex);
     if (sourcePartId !== targetPartId) await mergeParts(services, { sourcePartId, targetPartId });

@@ -1,6 +1,7 @@
 import { createFakeApi } from '../../dev/fakeApi';
 import { createPart } from '../../dev/testing/inventory';
-import { createPhoto, readPhoto, startConnectedServices } from '../../dev/testing/library';
+import { startConnectedServices } from '../../dev/testing/library';
+import { createPhoto, readPhoto } from '../../dev/testing/photos';
 import { getPart } from '../database/partRepository';
 import { copyCloudPart, publishPart } from './cloudParts';
 

@@ -1,6 +1,7 @@
 import { createFakeApi } from '../../dev/fakeApi';
 import { createPart } from '../../dev/testing/inventory';
-import { countRequests, readPhoto, startConnectedServices } from '../../dev/testing/library';
+import { countRequests, startConnectedServices } from '../../dev/testing/library';
+import { readPhoto } from '../../dev/testing/photos';
 import { getProject } from '../database/projectRepository';
 import { downloadProject } from './downloadProject';
 
@@ -10,12 +11,12 @@ let fakeApi;
 let services;
 let cloudProject;
 
-function download(options) {
+function runDownload(options) {
   const { cloudId } = cloudProject;
   return downloadProject(services, { cloudId, fallbackTitle: 'Untitled', ...options });
 }
 
-const downloadAndLoad = async () => getProject(services.database, await download());
+const downloadAndLoad = async () => getProject(services.database, await runDownload());
 
 async function listStoredData() {
   return {
@@ -73,7 +74,9 @@ test('a download links matching parts and keeps the rest as free text', async ()
 test('a download reports each photo', async () => {
   const reports = [];
 
-  await download({ onProgress: (progress) => reports.push(Object.values(progress).join('/')) });
+  await runDownload({
+    onProgress: (progress) => reports.push(`${progress.completedCount}/${progress.totalCount}`),
+  });
 
   expect(reports).toEqual(['0/3', '1/3', '2/3', '3/3']);
 });
@@ -81,7 +84,7 @@ test('a download reports each photo', async () => {
 test.each([0, 1, 2, 3])('an outage after %i requests leaves nothing', async (skipCount) => {
   fakeApi.failRequest({ skipCount });
 
-  await expect(download()).rejects.toMatchObject({ name: 'DomainError' });
+  await expect(runDownload()).rejects.toMatchObject({ name: 'DomainError' });
 
   expect(await listStoredData()).toEqual(EMPTY_INSTALL);
 });
@@ -92,7 +95,7 @@ test('a failure at any database write leaves nothing', async () => {
 
   for (let writeNumber = 1; !isDownloaded; writeNumber += 1) {
     services.sqlite.failAtWrite(writeNumber);
-    isDownloaded = await download().then(Boolean, () => false);
+    isDownloaded = await runDownload().then(Boolean, () => false);
     if (!isDownloaded) results.push(await listStoredData());
   }
 
@@ -109,7 +112,7 @@ test.each([1, 2, 3, 4, 5, 6])('a failure at file write %i leaves nothing', async
     return importFile(...parameters);
   };
 
-  await expect(download()).rejects.toMatchObject({ code: 'photos.saveFailed' });
+  await expect(runDownload()).rejects.toMatchObject({ code: 'photos.saveFailed' });
 
   expect(await listStoredData()).toEqual(EMPTY_INSTALL);
 });
@@ -118,7 +121,7 @@ test('a canceled download leaves nothing', async () => {
   const controller = new AbortController();
   const onProgress = ({ completedCount }) => completedCount === 2 && controller.abort();
 
-  await expect(download({ signal: controller.signal, onProgress })).rejects.toMatchObject({
+  await expect(runDownload({ signal: controller.signal, onProgress })).rejects.toMatchObject({
     code: 'library.downloadCanceled',
   });
 
@@ -130,7 +133,7 @@ test('a photo that takes 10 seconds fails the download', async () => {
   services.fileStore.downloadToCache = (_, { signal }) =>
     new Promise((__, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 
-  const result = download().catch((error) => error);
+  const result = runDownload().catch((error) => error);
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect((await result).code).toBe('library.downloadFailed');
@@ -140,7 +143,7 @@ test('a photo on another server is not requested', async () => {
   const photoUrls = ['https://other.test/media/a.jpg'];
   fakeApi.corruptResponse({}, { ...cloudProject, photoUrls, steps: [] });
 
-  await download();
+  await runDownload();
 
   expect(countRequests(fakeApi, 'GET /media')).toBe(0);
 });

@@ -1,9 +1,8 @@
 import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
 
-import { createTestServices } from '../../dev/testing/createTestServices';
 import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
-import { openDatabase } from '../database/openDatabase';
+import { openTestServices } from '../../dev/testing/inventory';
 import { listPartIds } from '../database/partListRepository';
 import { i18n, setLanguage } from '../i18n/i18n';
 import { exportParts } from './exportParts';
@@ -17,8 +16,7 @@ Acme,R-100,,,,"A2, top (left)",5
 const { t } = i18n;
 
 async function createServices(content) {
-  const services = createTestServices();
-  services.database = await openDatabase(services);
+  const services = await openTestServices();
   if (content) await importCsv(services, content);
   return services;
 }

@@ -1,8 +1,7 @@
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { DEFAULT_BIN, importCsv, listImportedParts, planCsv } from '../../dev/testing/importCsv';
+import { importCsv, listImportedParts, planCsv } from '../../dev/testing/importCsv';
+import { DEFAULT_BIN, openTestServices } from '../../dev/testing/inventory';
 import { createBin, listBins } from '../database/binRepository';
 import { listCategories } from '../database/categoryRepository';
-import { openDatabase } from '../database/openDatabase';
 import { listPartIds } from '../database/partListRepository';
 import { getPart, savePart } from '../database/partRepository';
 import { adjustStock } from '../database/stockOperations';
@@ -19,8 +18,8 @@ let services;
 let database;
 
 beforeEach(async () => {
-  services = createTestServices();
-  database = services.database = await openDatabase(services);
+  services = await openTestServices();
+  ({ database } = services);
 });
 
 async function saveResistor({ quantity = 5, ...fields } = {}) {

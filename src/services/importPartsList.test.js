@@ -1,6 +1,5 @@
-import { createTestServices } from '../../dev/testing/createTestServices';
 import { importCsv, listImportedParts, planCsv } from '../../dev/testing/importCsv';
-import { openDatabase } from '../database/openDatabase';
+import { openTestServices } from '../../dev/testing/inventory';
 import { listProjectLines } from '../database/projectLineRepository';
 import { saveProject } from '../database/projectRepository';
 import { importPartsList } from './importPartsList';
@@ -9,8 +8,7 @@ let services;
 let projectId;
 
 beforeEach(async () => {
-  services = createTestServices();
-  services.database = await openDatabase(services);
+  services = await openTestServices();
   projectId = await saveProject(services.database, { title: 'Night light' });
   await importCsv(services, 'Brand,MPN,Qty\nAcme,R-100,5');
 });

@@ -1,11 +1,15 @@
-import { createPart, getStockByBinName, openTestServices } from '../../dev/testing/inventory';
+import {
+  createPart,
+  DEFAULT_BIN,
+  getStockByBinName,
+  openTestServices,
+} from '../../dev/testing/inventory';
 import { listBins } from '../database/binRepository';
 import { getPart } from '../database/partRepository';
 import { getProject, saveProject } from '../database/projectRepository';
 import { listStockHistory } from '../database/stockHistoryRepository';
 import { mergeParts, savePartForm } from './parts';
 
-const UNSORTED_BIN = { id: null, name: 'Unsorted' };
 const FORM_VALUES = {
   id: null,
   brand: '',
@@ -28,13 +32,13 @@ describe('saving the form', () => {
     savePartForm(services, { values: { ...FORM_VALUES, ...changes }, ...options });
 
   test('puts stock without a chosen bin in Unsorted', async () => {
-    const { partId } = await saveForm({ stock: [{ bin: UNSORTED_BIN, quantity: 4 }] });
+    const { partId } = await saveForm({ stock: [{ bin: DEFAULT_BIN, quantity: 4 }] });
 
     expect(await getStockByBinName(database, partId)).toEqual({ Unsorted: 4 });
   });
 
   test('creates no bin for the untouched default row', async () => {
-    await saveForm({ stock: [{ bin: UNSORTED_BIN, quantity: 0 }] });
+    await saveForm({ stock: [{ bin: DEFAULT_BIN, quantity: 0 }] });
 
     expect(await listBins(database)).toEqual([]);
   });

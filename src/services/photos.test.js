@@ -1,6 +1,9 @@
+import { basename } from 'node:path';
+
 import { createPart, openTestServices } from '../../dev/testing/inventory';
+import { createPhoto } from '../../dev/testing/photos';
 import { deleteParts } from './parts';
-import { deleteOrphanedPhotos, storePhoto } from './photos';
+import { deleteOrphanedPhotos } from './photos';
 
 let services;
 
@@ -8,12 +11,10 @@ beforeEach(async () => {
   services = await openTestServices();
 });
 
-const storeTestPhoto = () =>
-  storePhoto(services, services.fileStore.addCacheFile('a.jpg', 'pixels'));
 const listPhotoFiles = () => services.fileStore.listFiles('photos');
 
 test('a photo is resized to 1600 px and its thumbnail to 400 px', async () => {
-  await storeTestPhoto();
+  await createPhoto(services);
 
   expect(services.imageProcessor.resizeRequests.map((request) => request.maxEdge)).toEqual([
     1600, 400,
@@ -24,13 +25,13 @@ test('a disk that fills between photo and thumbnail leaves no file', async () =>
   const { importFile, setDiskFull } = services.fileStore;
   services.fileStore.importFile = (...args) => importFile(...args).then(() => setDiskFull(true));
 
-  await expect(storeTestPhoto()).rejects.toMatchObject({ code: 'photos.saveFailed' });
+  await expect(createPhoto(services)).rejects.toMatchObject({ code: 'photos.saveFailed' });
 
   expect(await listPhotoFiles()).toEqual([]);
 });
 
 test('deleting a part deletes its photo and thumbnail', async () => {
-  const partId = await createPart(services.database, { photoPath: await storeTestPhoto() });
+  const partId = await createPart(services.database, { photoPath: await createPhoto(services) });
 
   await deleteParts(services, [partId]);
 
@@ -38,7 +39,7 @@ test('deleting a part deletes its photo and thumbnail', async () => {
 });
 
 test('deleting a part keeps a photo that its duplicate uses', async () => {
-  const photoPath = await storeTestPhoto();
+  const photoPath = await createPhoto(services);
   const partId = await createPart(services.database, { photoPath });
   await createPart(services.database, { photoPath });
 
@@ -48,14 +49,14 @@ test('deleting a part keeps a photo that its duplicate uses', async () => {
 });
 
 test('only orphaned photos are deleted at the start', async () => {
-  const photoPath = await storeTestPhoto();
+  const photoPath = await createPhoto(services);
   await createPart(services.database, { photoPath });
-  await storeTestPhoto();
+  await createPhoto(services);
 
   await deleteOrphanedPhotos(services);
 
   expect(await listPhotoFiles()).toEqual([
-    photoPath.slice(7),
-    photoPath.slice(7, -4) + '.thumbnail.jpg',
+    basename(photoPath),
+    basename(photoPath).replace('.jpg', '.thumbnail.jpg'),
   ]);
 });

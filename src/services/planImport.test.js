@@ -1,14 +1,12 @@
-import { createTestServices } from '../../dev/testing/createTestServices';
 import { importCsv, planCsv } from '../../dev/testing/importCsv';
-import { openDatabase } from '../database/openDatabase';
+import { openTestServices } from '../../dev/testing/inventory';
 import { savePart } from '../database/partRepository';
 import { undoImport } from './undoImport';
 
 let services;
 
 beforeEach(async () => {
-  services = createTestServices();
-  services.database = await openDatabase(services);
+  services = await openTestServices();
 });
 
 async function planRows(content, options) {

@@ -1,17 +1,16 @@
 import { createPart, openTestServices } from '../../dev/testing/inventory';
+import { createPhoto } from '../../dev/testing/photos';
 import { getProject, saveProject } from '../database/projectRepository';
-import { storePhoto } from './photos';
 import { deleteProject, duplicateProject, getProjectWithMatches } from './projects';
 
 let services;
 let database;
 
 async function createProjectWithPhotos() {
-  const createPhoto = (name) => storePhoto(services, services.fileStore.addCacheFile(name, name));
   const projectId = await saveProject(database, {
     title: 'Lamp',
-    photoPaths: [await createPhoto('cover.jpg')],
-    steps: [{ text: 'Solder', photoPath: await createPhoto('step.jpg') }],
+    photoPaths: [await createPhoto(services)],
+    steps: [{ text: 'Solder', photoPath: await createPhoto(services) }],
     lines: [{ description: 'Speaker', requiredQty: 2 }],
   });
   return getProject(database, projectId);

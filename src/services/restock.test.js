@@ -1,11 +1,15 @@
-import { createPart, getStockByBinName, openTestServices } from '../../dev/testing/inventory';
+import {
+  createPart,
+  DEFAULT_BIN,
+  getStockByBinName,
+  openTestServices,
+} from '../../dev/testing/inventory';
 import { getInventoryCounts } from '../database/partListRepository';
 import { listProjectLines } from '../database/projectLineRepository';
 import { saveProject } from '../database/projectRepository';
 import { listShoppingItems } from '../database/shoppingRepository';
 import { findRestockTarget, restockPurchase, undoRestock } from './restock';
 
-const DEFAULT_BIN = { id: null, name: 'Unsorted' };
 const TIMER_LINE = { brand: 'TI', partNumber: 'NE555P', description: 'Timer', requiredQty: 2 };
 
 let services;
@@ -23,7 +27,7 @@ beforeEach(async () => {
   [purchase] = (await listShoppingItems(database)).items;
 });
 
-const restock = (partId = null) =>
+const runRestock = (partId = null) =>
   restockPurchase(services, { purchase, partId, bin: DEFAULT_BIN, quantity: 4 });
 
 async function listAllLines() {
@@ -31,13 +35,13 @@ async function listAllLines() {
 }
 
 test('free text becomes a part with stock', async () => {
-  const { createdPartId } = await restock();
+  const { createdPartId } = await runRestock();
 
   expect(await getStockByBinName(database, createdPartId)).toEqual({ Unsorted: 4 });
 });
 
 test('every line of the purchase is linked to the new part', async () => {
-  const { createdPartId: partId } = await restock();
+  const { createdPartId: partId } = await runRestock();
 
   expect(await listAllLines()).toMatchObject([
     { ...TIMER_LINE, partId, shortfall: 0 },
@@ -70,7 +74,7 @@ test('a part with the same number and no brand is only a possible target', async
 test('restocking an existing part links the lines to it', async () => {
   const partId = await createPart(database, { partNumber: 'NE555P' });
 
-  await restock(partId);
+  await runRestock(partId);
 
   expect(await listAllLines()).toMatchObject([{ partId }, { partId }]);
 });
@@ -78,7 +82,7 @@ test('restocking an existing part links the lines to it', async () => {
 test('undo deletes the created part and makes its lines free text again', async () => {
   const initialLines = await listAllLines();
 
-  await undoRestock(services, await restock());
+  await undoRestock(services, await runRestock());
 
   expect(await listAllLines()).toEqual(initialLines);
   expect(await getInventoryCounts(database)).toMatchObject({ partCount: 0 });
@@ -87,7 +91,7 @@ test('undo deletes the created part and makes its lines free text again', async 
 test('undo keeps a part that existed before', async () => {
   const partId = await createPart(database, { partNumber: 'NE555P' });
 
-  await undoRestock(services, await restock(partId));
+  await undoRestock(services, await runRestock(partId));
 
   expect(await getStockByBinName(database, partId)).toEqual({});
 });
@@ -97,7 +101,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])(
   async (writeNumber) => {
     services.sqlite.failAtWrite(writeNumber);
 
-    await expect(restock()).rejects.toThrow('disk is full');
+    await expect(runRestock()).rejects.toThrow('disk is full');
 
     expect(await getInventoryCounts(database)).toMatchObject({ partCount: 0, binCount: 0 });
     expect(await listAllLines()).toMatchObject([{ partId: null }, { partId: null }]);

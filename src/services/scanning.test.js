@@ -1,8 +1,6 @@
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { DEFAULT_BIN, importCsv, listImportedParts } from '../../dev/testing/importCsv';
+import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
+import { createPart, DEFAULT_BIN, openTestServices } from '../../dev/testing/inventory';
 import { createBin, deleteBin } from '../database/binRepository';
-import { openDatabase } from '../database/openDatabase';
-import { savePart } from '../database/partRepository';
 import { listStockHistory } from '../database/stockHistoryRepository';
 import { addBag, lookUpBag, undoBag } from './scanning';
 
@@ -13,20 +11,19 @@ let database;
 let bin;
 
 beforeEach(async () => {
-  services = createTestServices();
-  database = await openDatabase(services);
+  services = await openTestServices();
+  ({ database } = services);
   bin = await createBin(database, { name: 'B2' });
 });
 
-const createPart = (quantity) =>
-  savePart(database, { ...label, stock: [{ binId: bin.id, quantity }] });
+const createLabeledPart = (quantity) => createPart(database, { ...label, stock: { B2: quantity } });
 const addNewPart = (options) =>
   addBag(database, { label, partId: null, bin, quantity: 25, ...options });
 const findPart = async () => (await lookUpBag(database, { label, lastBinId: null })).parts[0];
 const listStock = async () => (await listImportedParts(database)).flatMap((part) => part.stock);
 
 async function importOrder() {
-  await importCsv({ ...services, database }, 'Manufacturer,MPN,Qty\nTI,NE555P,10\n');
+  await importCsv(services, 'Manufacturer,MPN,Qty\nTI,NE555P,10\n');
   return (await findPart()).id;
 }
 
@@ -40,7 +37,7 @@ describe('addBag', () => {
   });
 
   test('records a restock in the history as a scan', async () => {
-    const partId = await createPart(8);
+    const partId = await createLabeledPart(8);
 
     await addBag(database, { label, partId, bin, quantity: 25 });
 
@@ -58,7 +55,7 @@ describe('addBag', () => {
   });
 
   test('refuses a bag that would overfill the bin', async () => {
-    const partId = await createPart(999_990);
+    const partId = await createLabeledPart(999_990);
 
     await expect(addBag(database, { label, partId, bin, quantity: 25 })).rejects.toMatchObject({
       code: 'stock.aboveMaximum',
@@ -105,7 +102,12 @@ describe('lookUpBag', () => {
 
 describe('undoBag', () => {
   test('keeps a part that existed before the scan', async () => {
-    const bag = await addBag(database, { label, partId: await createPart(8), bin, quantity: 25 });
+    const bag = await addBag(database, {
+      label,
+      partId: await createLabeledPart(8),
+      bin,
+      quantity: 25,
+    });
 
     await undoBag(database, bag);
 

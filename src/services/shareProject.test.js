@@ -2,11 +2,11 @@ import { createFakeApi } from '../../dev/fakeApi';
 import { createPart } from '../../dev/testing/inventory';
 import {
   countRequests,
-  createPhoto,
   createProjectWithPhotos,
   editProject,
   startConnectedServices,
 } from '../../dev/testing/library';
+import { createPhoto } from '../../dev/testing/photos';
 import { getProject } from '../database/projectRepository';
 import { deleteProject } from './projects';
 import { shareProject } from './shareProject';
@@ -16,8 +16,8 @@ let fakeApi;
 let services;
 let projectId;
 
-const share = (options) => shareProject(services, { projectId, ...options });
-const shareIgnoringFailure = () => share().catch(() => {});
+const runShare = (options) => shareProject(services, { projectId, ...options });
+const shareIgnoringFailure = () => runShare().catch(() => {});
 const loadProject = () => getProject(services.database, projectId);
 
 beforeEach(async () => {
@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 test('a shared project keeps the cloud id and owner of its record', async () => {
-  await share();
+  await runShare();
 
   const [{ cloudId, ownerId }] = fakeApi.listProjects();
   expect(await loadProject()).toMatchObject({
@@ -41,7 +41,7 @@ test('a share sends the required parts without stock or bins', async () => {
   const partId = await createPart(services.database, { brand: 'Yageo', stock: { A1: 77 } });
   await editProject(services, projectId, { photoPaths: [], lines: [{ partId, requiredQty: 3 }] });
 
-  await share();
+  await runShare();
 
   expect(fakeApi.listRequests().at(-1).body).toEqual({
     title: 'Night light',
@@ -55,7 +55,9 @@ test('a share sends the required parts without stock or bins', async () => {
 test('a share reports each uploaded photo', async () => {
   const reports = [];
 
-  await share({ onProgress: (progress) => reports.push(Object.values(progress).join('/')) });
+  await runShare({
+    onProgress: (progress) => reports.push(`${progress.completedCount}/${progress.totalCount}`),
+  });
 
   expect(reports).toEqual(['0/2', '1/2', '2/2']);
 });
@@ -68,7 +70,7 @@ describe.each([
   test('fails the share', async () => {
     fakeApi.failRequest({ skipCount });
 
-    await expect(share()).rejects.toMatchObject({ code: 'library.unreachable' });
+    await expect(runShare()).rejects.toMatchObject({ code: 'library.unreachable' });
 
     expect((await loadProject()).shareState).toBe('failed');
   });
@@ -80,7 +82,7 @@ describe.each([
     fakeApi.failRequest({ skipCount }, { isApplied });
     await shareIgnoringFailure();
 
-    await share();
+    await runShare();
 
     expect(fakeApi.listProjects().map(({ photoUrls }) => photoUrls.length)).toEqual([2]);
   });
@@ -89,7 +91,7 @@ describe.each([
     fakeApi.failRequest({ skipCount });
     await shareIgnoringFailure();
 
-    await share();
+    await runShare();
 
     expect(fakeApi.listPhotoUrls()).toHaveLength(2);
   });
@@ -97,9 +99,9 @@ describe.each([
 
 test('a malformed reply leaves exactly one copy after a retry', async () => {
   fakeApi.corruptResponse({ path: '/projects' });
-  await expect(share()).rejects.toMatchObject({ code: 'library.malformedResponse' });
+  await expect(runShare()).rejects.toMatchObject({ code: 'library.malformedResponse' });
 
-  await share();
+  await runShare();
 
   expect(fakeApi.listProjects()).toHaveLength(1);
 });
@@ -107,7 +109,7 @@ test('a malformed reply leaves exactly one copy after a retry', async () => {
 test('a 429 fails the share and says how long to wait', async () => {
   fakeApi.failRequest({ skipCount: 1 }, { status: 429, retryAfterSeconds: 120 });
 
-  await expect(share()).rejects.toMatchObject({
+  await expect(runShare()).rejects.toMatchObject({
     code: 'library.rateLimited',
     details: { count: 2 },
   });
@@ -115,7 +117,7 @@ test('a 429 fails the share and says how long to wait', async () => {
 
 test('a share that a killed app left publishing is failed at the next start', async () => {
   const request = fakeApi.holdRequest({ path: '/projects' }, { isApplied: true });
-  share();
+  runShare();
   await request.arrival;
 
   services = await startServices(services);
@@ -125,10 +127,10 @@ test('a share that a killed app left publishing is failed at the next start', as
 
 test('a second share is refused while the first is running', async () => {
   const request = fakeApi.holdRequest({});
-  share();
+  runShare();
   await request.arrival;
 
-  await expect(share()).rejects.toMatchObject({ code: 'sharing.inProgress' });
+  await expect(runShare()).rejects.toMatchObject({ code: 'sharing.inProgress' });
 
   expect((await loadProject()).shareState).toBe('publishing');
 });
@@ -148,21 +150,21 @@ test('a project deleted during its first share does not stay in the library', as
 test('a missing photo file is named as the cause', async () => {
   await services.fileStore.deleteFile((await loadProject()).photoPaths[1]);
 
-  await expect(share()).rejects.toMatchObject({ code: 'sharing.photoMissing' });
+  await expect(runShare()).rejects.toMatchObject({ code: 'sharing.photoMissing' });
 });
 
 test('an update uploads only the new photo', async () => {
-  await share();
+  await runShare();
   const steps = [{ text: 'Test it', photoPath: await createPhoto(services, 'step') }];
   await editProject(services, projectId, { steps });
 
-  await share();
+  await runShare();
 
   expect(countRequests(fakeApi, 'POST /media')).toBe(3);
 });
 
 test('a failed update keeps the cloud id', async () => {
-  await share();
+  await runShare();
   const { cloudId } = await loadProject();
   fakeApi.setOutage(true);
 
@@ -172,10 +174,10 @@ test('a failed update keeps the cloud id', async () => {
 });
 
 test('an update of a record that the server no longer has shares the project again', async () => {
-  await share();
-  fakeApi.forgetRecord((await loadProject()).cloudId);
+  await runShare();
+  fakeApi.deleteRecord((await loadProject()).cloudId);
 
-  await share();
+  await runShare();
 
   expect(fakeApi.listProjects()).toMatchObject([{ cloudId: (await loadProject()).cloudId }]);
 });
@@ -183,9 +185,9 @@ test('an update of a record that the server no longer has shares the project aga
 test('an uploaded photo that the server no longer has is uploaded again', async () => {
   fakeApi.failRequest({ path: '/projects' });
   await shareIgnoringFailure();
-  fakeApi.forgetPhoto(fakeApi.listPhotoUrls()[0]);
+  fakeApi.deletePhoto(fakeApi.listPhotoUrls()[0]);
 
-  await share();
+  await runShare();
 
   expect(countRequests(fakeApi, 'POST /media')).toBe(3);
 });

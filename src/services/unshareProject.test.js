@@ -16,14 +16,14 @@ let fakeApi;
 let services;
 let projectId;
 
-const share = () => shareProject(services, { projectId });
-const unshare = () => unshareProject(services, projectId);
+const runShare = () => shareProject(services, { projectId });
+const runUnshare = () => unshareProject(services, projectId);
 const loadProject = () => getProject(services.database, projectId);
 const loadStatus = async () => getShareStatus(services, await loadProject());
 
 async function shareWithLostReply() {
   fakeApi.failRequest({ path: '/projects' }, { isApplied: true });
-  await share().catch(() => {});
+  await runShare().catch(() => {});
 }
 
 beforeEach(async () => {
@@ -33,37 +33,37 @@ beforeEach(async () => {
 });
 
 test('unsharing deletes the record and its photos', async () => {
-  await share();
+  await runShare();
 
-  await unshare();
+  await runUnshare();
 
   expect([fakeApi.listProjects(), fakeApi.listPhotoUrls()]).toEqual([[], []]);
 });
 
 test('an unshared project can be shared again with its photos', async () => {
-  await share();
-  await unshare();
+  await runShare();
+  await runUnshare();
 
-  await share();
+  await runShare();
 
   expect(fakeApi.listProjects()[0].photoUrls).toHaveLength(2);
 });
 
 test('a failed unshare keeps the cloud id', async () => {
-  await share();
+  await runShare();
   const { cloudId } = await loadProject();
   fakeApi.setOutage(true);
 
-  await expect(unshare()).rejects.toMatchObject({ code: 'library.unreachable' });
+  await expect(runUnshare()).rejects.toMatchObject({ code: 'library.unreachable' });
 
   expect(await loadProject()).toMatchObject({ shareState: 'shared', cloudId });
 });
 
 test('unsharing a record that the server no longer has makes the project local', async () => {
-  await share();
-  fakeApi.forgetRecord((await loadProject()).cloudId);
+  await runShare();
+  fakeApi.deleteRecord((await loadProject()).cloudId);
 
-  await unshare();
+  await runUnshare();
 
   expect(await loadProject()).toMatchObject({ shareState: 'local', cloudId: null });
 });
@@ -74,7 +74,7 @@ test('unsharing removes a copy whose reply was lost, also beyond the first page'
   for (let index = 0; index < 20; index += 1)
     fakeApi.seedProject({ title: 'Other' }, { installId });
 
-  await unshare();
+  await runUnshare();
 
   expect(fakeApi.listProjects().map(({ title }) => title)).toEqual(Array(20).fill('Other'));
 });
@@ -88,17 +88,17 @@ test('removing a record whose reply was lost makes its project local', async () 
 });
 
 test.each([
-  ['update', share],
-  ['unshare', unshare],
+  ['update', runShare],
+  ['unshare', runUnshare],
 ])('another install cannot %s a share', async (_, changeShare) => {
-  await share();
+  await runShare();
   services = await startServices({ ...services, secureStorage: createFakeKeyValueStorage() });
 
   await expect(changeShare()).rejects.toMatchObject({ code: 'library.notOwner' });
 });
 
 test('an edit makes the share out of date', async () => {
-  await share();
+  await runShare();
 
   await editProject(services, projectId, { title: 'Brighter night light' });
 
@@ -107,7 +107,7 @@ test('an edit makes the share out of date', async () => {
 
 test('an edit made during the upload makes the share out of date', async () => {
   const request = fakeApi.holdRequest({});
-  const sharing = share();
+  const sharing = runShare();
   await request.arrival;
 
   await editProject(services, projectId, { title: 'Brighter night light' });
@@ -120,7 +120,7 @@ test('an edit made during the upload makes the share out of date', async () => {
 test('a change of stock leaves the share up to date', async () => {
   const partId = await createPart(services.database, { stock: { A1: 5 } });
   await editProject(services, projectId, { lines: [{ partId, requiredQty: 3 }] });
-  await share();
+  await runShare();
 
   await savePart(services.database, { ...(await getPart(services.database, partId)), stock: [] });
 

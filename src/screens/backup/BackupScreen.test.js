@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   createBackupBytes,
   dumpInstall,
-  openWorkshop,
+  openSeededInstall,
   restoreBytes,
 } from '../../../dev/testing/backup';
 import { openTestServices } from '../../../dev/testing/inventory';
@@ -15,11 +15,11 @@ let services;
 let photoPath;
 
 beforeEach(async () => {
-  ({ services, photoPath } = await openWorkshop('B'));
+  ({ services, photoPath } = await openSeededInstall('B'));
 });
 
 async function createOtherBackup(options) {
-  return createBackupBytes((await openWorkshop('A')).services, options);
+  return createBackupBytes((await openSeededInstall('A')).services, options);
 }
 
 async function openBackupScreen() {
@@ -40,12 +40,12 @@ async function renderBackupScreen() {
 /** Holds the backup at its first photo until the returned function is called. */
 function pausePhotoReads({ fileStore }) {
   const { readBytes } = fileStore;
-  let resume;
+  let resumeReads;
   const pause = new Promise((resolve) => {
-    resume = resolve;
+    resumeReads = resolve;
   });
   fileStore.readBytes = (path) => pause.then(() => readBytes(path));
-  return () => act(async () => resume());
+  return () => act(async () => resumeReads());
 }
 
 test('Settings says when there is no backup', async () => {
@@ -69,24 +69,24 @@ test('a backup is shared, and Settings shows its date', async () => {
 
 test('a running backup shows progress and keeps the screen awake', async () => {
   await renderBackupScreen();
-  const resume = pausePhotoReads(services);
+  const resumeReads = pausePhotoReads(services);
 
   await pressButton('Back up');
 
   expect(await screen.findByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
   expect(services.system.wakeLockCount).toBe(1);
-  await resume();
+  await resumeReads();
   await screen.findByText('Backup made');
   expect(services.system.wakeLockCount).toBe(0);
 });
 
 test('a canceled backup shares nothing and records no date', async () => {
   await renderBackupScreen();
-  const resume = pausePhotoReads(services);
+  const resumeReads = pausePhotoReads(services);
   await pressButton('Back up');
 
   await pressButton('Cancel');
-  await resume();
+  await resumeReads();
 
   expect(await screen.findByRole('heading', { name: 'No backup yet' })).toBeOnTheScreen();
   expect(screen.queryByText('No backup was made')).not.toBeOnTheScreen();

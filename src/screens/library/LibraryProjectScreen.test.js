@@ -114,7 +114,7 @@ test('the copy of a downloaded project opens offline', async () => {
 
 test('a project that was unshared meanwhile says so', async () => {
   await openLibrary();
-  fakeApi.forgetRecord(cloudId);
+  fakeApi.deleteRecord(cloudId);
 
   await pressButton(/^Binary clock/);
 
@@ -123,7 +123,7 @@ test('a project that was unshared meanwhile says so', async () => {
 
 test('a project that was unshared meanwhile leaves the list', async () => {
   await openLibrary();
-  fakeApi.forgetRecord(cloudId);
+  fakeApi.deleteRecord(cloudId);
   await pressButton(/^Binary clock/);
 
   await pressButton('Go back');

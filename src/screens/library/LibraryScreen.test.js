@@ -67,7 +67,7 @@ test.each([
 });
 
 test('an empty library invites the first share', async () => {
-  fakeApi.forgetRecord(fakeApi.listProjects()[0].cloudId);
+  fakeApi.deleteRecord(fakeApi.listProjects()[0].cloudId);
 
   await openLibrary();
 

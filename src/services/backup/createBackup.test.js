@@ -4,7 +4,7 @@ import {
   createBackupBytes,
   dumpInstall,
   inspectBytes,
-  openWorkshop,
+  openSeededInstall,
   restoreBytes,
 } from '../../../dev/testing/backup';
 import { importCsv } from '../../../dev/testing/importCsv';
@@ -14,7 +14,7 @@ import { getInstallId } from '../installIdentity';
 import { createBackup, shareBackup } from './createBackup';
 
 test('the share sheet receives one dated zip file', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
 
   await shareBackup(services, { preferences: {}, title: 'Save' });
 
@@ -27,7 +27,7 @@ test('the share sheet receives one dated zip file', async () => {
 });
 
 test('no file of a backup holds the install id', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const installId = await getInstallId(services);
 
   const files = unzipSync(await createBackupBytes(services));
@@ -47,7 +47,7 @@ test('an unreadable keychain does not stop a backup', async () => {
 });
 
 test('a missing photo file is counted and does not stop a backup', async () => {
-  const { services, photoPath } = await openWorkshop('A');
+  const { services, photoPath } = await openSeededInstall('A');
   await services.fileStore.deleteFile(photoPath);
 
   const { uri, missingPhotoCount } = await createBackup(services, { preferences: {} });
@@ -60,7 +60,7 @@ test('a missing photo file is counted and does not stop a backup', async () => {
 });
 
 test('a stock change made while a backup runs is not partly in it', async () => {
-  const { services, partId } = await openWorkshop('A');
+  const { services, partId } = await openSeededInstall('A');
   const binId = await getBinId(services.database, 'A1');
   const expectedDump = await dumpInstall(services);
   const target = await openTestServices();
@@ -86,7 +86,7 @@ test('tables that span several files are restored whole and in order', async () 
 });
 
 test('each photo is written out before the next one is read', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const { readBytes, createCacheFile } = services.fileStore;
   const events = [];
   services.fileStore.readBytes = (path) => {
@@ -104,7 +104,7 @@ test('each photo is written out before the next one is read', async () => {
 });
 
 test('progress rises to 1', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const values = [];
 
   await createBackupBytes(services, { onProgress: (progress) => values.push(progress) });
@@ -114,7 +114,7 @@ test('progress rises to 1', async () => {
 });
 
 test('a disk that fills up leaves no partial file and shares nothing', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const expectedUris = services.fileStore.listCacheUris();
   const onProgress = () => services.fileStore.setDiskFull(true);
 
@@ -125,7 +125,7 @@ test('a disk that fills up leaves no partial file and shares nothing', async () 
 });
 
 test('aborting the signal cancels a backup', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
 

@@ -6,7 +6,7 @@ import {
   editBackup,
   editBackupJson,
   inspectBytes,
-  openWorkshop,
+  openSeededInstall,
   restoreBytes,
 } from '../../../dev/testing/backup';
 import { EXCLUDED_TABLES } from '../../database/backupRepository';
@@ -67,8 +67,8 @@ describe.each([
   test.each(REFUSED_FILES)(
     '%s is refused as %s and changes nothing',
     async (_, code, editBytes) => {
-      const bytes = editBytes(await createBackupBytes((await openWorkshop('A')).services));
-      const { services } = await openWorkshop('B');
+      const bytes = editBytes(await createBackupBytes((await openSeededInstall('A')).services));
+      const { services } = await openSeededInstall('B');
       const expectedDump = await dumpInstall(services);
 
       await expect(readBytes(services, bytes)).rejects.toMatchObject({ code: `backup.${code}` });
@@ -79,7 +79,7 @@ describe.each([
 });
 
 test('inspecting says what a backup holds', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
 
   expect(await inspectBytes(services, await createBackupBytes(services))).toEqual({
     createdAt: expect.any(Number),
@@ -90,8 +90,8 @@ test('inspecting says what a backup holds', async () => {
 });
 
 test('inspecting a valid backup changes nothing', async () => {
-  const bytes = await createBackupBytes((await openWorkshop('A')).services);
-  const { services } = await openWorkshop('B');
+  const bytes = await createBackupBytes((await openSeededInstall('A')).services);
+  const { services } = await openSeededInstall('B');
   const expectedDump = await dumpInstall(services);
 
   await inspectBytes(services, bytes);
@@ -100,7 +100,7 @@ test('inspecting a valid backup changes nothing', async () => {
 });
 
 test('a full disk is not reported as a damaged file', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const bytes = await createBackupBytes(services);
   const deletionCount = BACKUP_TABLES.length + EXCLUDED_TABLES.length;
   services.sqlite.failAtWrite(deletionCount + 1);
@@ -109,7 +109,7 @@ test('a full disk is not reported as a damaged file', async () => {
 });
 
 test('a file that no longer exists is refused as unreadable', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
 
   await expect(inspectBackup(services, { uri: 'file:///cache/gone.zip' })).rejects.toMatchObject({
     code: 'backup.unreadable',

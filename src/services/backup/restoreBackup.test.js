@@ -1,4 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
+
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,11 +8,12 @@ import {
   dumpInstall,
   editBackup,
   inspectBytes,
-  openWorkshop,
+  openSeededInstall,
   restoreBytes,
 } from '../../../dev/testing/backup';
 import { listImportedParts } from '../../../dev/testing/importCsv';
 import { getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
+import { readPhoto } from '../../../dev/testing/photos';
 import { listParts } from '../../database/partListRepository';
 import { getPart } from '../../database/partRepository';
 import { getProject } from '../../database/projectRepository';
@@ -19,11 +21,10 @@ import { getOwnerId } from '../installIdentity';
 import { undoImport } from '../undoImport';
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../../../dev/fixtures', name));
-const readText = async ({ fileStore }, filePath) => strFromU8(await fileStore.readBytes(filePath));
 
 test("a restore replaces the phone's rows and photos with the backup's", async () => {
-  const source = await openWorkshop('A');
-  const { services } = await openWorkshop('B');
+  const source = await openSeededInstall('A');
+  const { services } = await openSeededInstall('B');
 
   await restoreBytes(services, await createBackupBytes(source.services));
 
@@ -31,7 +32,7 @@ test("a restore replaces the phone's rows and photos with the backup's", async (
 });
 
 test('a restore on the same phone keeps its photos', async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const expectedDump = await dumpInstall(services);
 
   await restoreBytes(services, await createBackupBytes(services));
@@ -40,19 +41,19 @@ test('a restore on the same phone keeps its photos', async () => {
 });
 
 test('a photo whose file on the phone differs is restored under a new path', async () => {
-  const { services, partId, photoPath } = await openWorkshop('A');
+  const { services, partId, photoPath } = await openSeededInstall('A');
   const bytes = await createBackupBytes(services);
   await services.fileStore.writeBytes(photoPath, strToU8('damaged'));
 
   await restoreBytes(services, bytes);
 
   const part = await getPart(services.database, partId);
-  expect(await readText(services, part.photoPath)).toBe('A part photo');
+  expect(await readPhoto(services, part.photoPath)).toBe('A part photo');
   expect(await services.fileStore.listFiles('photos')).toHaveLength(6);
 });
 
 test("a restore saves the backup's preferences and date", async () => {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const bytes = await createBackupBytes(services, { preferences: { appearance: 'dark' } });
   const { createdAt } = await inspectBytes(services, bytes);
   const savePreferences = jest.fn();
@@ -64,7 +65,7 @@ test("a restore saves the backup's preferences and date", async () => {
 
 test('a restored import can be undone', async () => {
   const services = await openTestServices();
-  await restoreBytes(services, await createBackupBytes((await openWorkshop('A')).services));
+  await restoreBytes(services, await createBackupBytes((await openSeededInstall('A')).services));
   const { id } = await services.database.getFirst('SELECT operation_id AS id FROM import_record');
 
   await undoImport(services.database, id);
@@ -77,7 +78,7 @@ test.each([
   ['a leading dot', (filePath) => `./${filePath}`],
   ['backslashes', (filePath) => filePath.replaceAll('/', '\\')],
 ])("a backup zipped again with %s and the desktop's own files restores", async (_, convertPath) => {
-  const source = await openWorkshop('A');
+  const source = await openSeededInstall('A');
   const services = await openTestServices();
   const bytes = editBackup(await createBackupBytes(source.services), (files) => ({
     '__MACOSX/._manifest.json': strToU8('resource fork'),
@@ -96,7 +97,7 @@ test.each([
 
 describe('shares', () => {
   async function backUpShare({ shareState, cloudId }) {
-    const { services, projectId } = await openWorkshop('A');
+    const { services, projectId } = await openSeededInstall('A');
     await services.database.run(
       'UPDATE project SET share_state = ?, cloud_id = ?, cloud_owner_id = ?',
       [shareState, cloudId, cloudId && (await getOwnerId(services))],
@@ -164,5 +165,5 @@ test.each(['backup-v1.zip', 'backup-v1-rezipped.zip'])('%s restores', async (fil
     A1: 3,
     'A drawer': 3,
   });
-  expect(await readText(services, project.photoPaths[0])).toBe('A cover photo');
+  expect(await readPhoto(services, project.photoPaths[0])).toBe('A cover photo');
 });

@@ -1,7 +1,7 @@
 import {
   createBackupBytes,
   dumpInstall,
-  openWorkshop,
+  openSeededInstall,
   restoreBytes,
 } from '../../../dev/testing/backup';
 import { startServices } from '../startServices';
@@ -21,7 +21,7 @@ const WRITE_METHODS = [
  * file write leaves half of the file. Returns null when the restore has fewer writes.
  */
 async function restoreWithFault(bytes, { writeNumber, isKilled }) {
-  const { services } = await openWorkshop('B');
+  const { services } = await openSeededInstall('B');
   const connection = await services.sqlite.open();
   const preferenceStore = {
     preferences: { appearance: 'light' },
@@ -64,7 +64,7 @@ async function restoreWithFault(bytes, { writeNumber, isKilled }) {
 }
 
 async function restoreWithEachFault({ isKilled }) {
-  const { services } = await openWorkshop('A');
+  const { services } = await openSeededInstall('A');
   const bytes = await createBackupBytes(services, { preferences: { appearance: 'dark' } });
   const results = [];
   for (;;) {
@@ -104,8 +104,8 @@ test.each([
 });
 
 test('canceling after the rows were replaced, before the commit, changes nothing', async () => {
-  const bytes = await createBackupBytes((await openWorkshop('A')).services);
-  const { services } = await openWorkshop('B');
+  const bytes = await createBackupBytes((await openSeededInstall('A')).services);
+  const { services } = await openSeededInstall('B');
   const expectedDump = await dumpInstall(services);
   const controller = new AbortController();
   const onProgress = (progress) => progress === 1 && controller.abort();

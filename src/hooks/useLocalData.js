@@ -6,6 +6,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useShowError } from './useShowError';
@@ -107,15 +108,30 @@ export function useTask(run, options) {
   });
 }
 
-/** Like `useTask`, for a task that writes. Local queries are refreshed afterwards. */
-export function useLocalMutation(write, options) {
+/**
+ * Like `useTask`, for a task that writes. Local queries are refreshed afterwards.
+ *
+ * `mutate` is ignored while a write is running, unless `allowsConcurrentWrites`: a second tap can
+ * arrive before the render that marks its button as busy.
+ */
+export function useLocalMutation(write, { allowsConcurrentWrites = false, ...options } = {}) {
   const refreshLocalData = useRefreshLocalData();
-  return useTask(write, {
+  const isWritingRef = useRef(false);
+  const task = useTask(write, {
     ...options,
     onSettled: (...results) => {
+      isWritingRef.current = false;
       // Not awaited, so a screen that deleted its record can leave before the record is reloaded.
       refreshLocalData();
-      return options?.onSettled?.(...results);
+      return options.onSettled?.(...results);
     },
   });
+
+  function mutate(variables, callbacks) {
+    if (isWritingRef.current && !allowsConcurrentWrites) return;
+    isWritingRef.current = true;
+    task.mutate(variables, callbacks);
+  }
+
+  return { ...task, mutate };
 }

@@ -54,7 +54,9 @@ export function useDeleteProject() {
 }
 
 export function useSetProjectOnShoppingList() {
-  return useLocalMutation(({ database }, change) => setProjectOnShoppingList(database, change));
+  return useLocalMutation(({ database }, change) => setProjectOnShoppingList(database, change), {
+    allowsConcurrentWrites: true,
+  });
 }
 
 export function useLinkLinesToParts() {

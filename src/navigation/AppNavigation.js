@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { SnackbarHost } from '../components/feedback/SnackbarHost';
+import { DoubleTapShield } from '../components/sheets/DoubleTapShield';
 import { useTheme } from '../hooks/useTheme';
 import { RestockHost } from '../screens/retailer/RestockHost';
 import { useOverlayStore } from '../stores/overlayStore';
@@ -23,6 +24,7 @@ export function AppNavigation() {
         <RestockHost />
       </Portal.Host>
       <SnackbarHost />
+      <DoubleTapShield />
       <BinLinkHandler />
     </NavigationContainer>
   );

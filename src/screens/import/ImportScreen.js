@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/layout/Header';
@@ -27,8 +27,6 @@ export function ImportScreen({ route }) {
   const defaultBin = chosenBin ?? unsortedBin;
   const planImport = usePlanImport({ onSuccess: setPlan });
   const applyImport = useApplyImport(projectId);
-  // A second tap can arrive before the render that replaces the button.
-  const isApplyingRef = useRef(false);
 
   // A running transaction cannot be cancelled, and its summary holds the only Undo.
   usePreventRemove(applyImport.isPending, () => {});
@@ -44,16 +42,11 @@ export function ImportScreen({ route }) {
   }
 
   function applyPlan() {
-    if (isApplyingRef.current) return;
-    isApplyingRef.current = true;
     applyImport.mutate(
       { plan, defaultBin },
       {
         onSuccess: () => haptics.playSuccess(),
         onError: () => haptics.playError(),
-        onSettled: () => {
-          isApplyingRef.current = false;
-        },
       },
     );
   }

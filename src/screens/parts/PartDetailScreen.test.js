@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -87,4 +87,17 @@ test('Duplicate starts a new part with the same details', async () => {
   await pressButton('Duplicate');
 
   expect(await screen.findByLabelText('Part number')).toHaveDisplayValue('NE555P');
+});
+
+test('two taps that arrive before a render add stock once', async () => {
+  await pressButton('Add to a bin');
+  const addButton = await findButton('Add 1');
+
+  await act(async () => {
+    await fireEvent.press(addButton);
+    await fireEvent.press(addButton);
+  });
+
+  await screen.findByText('Added 1 to A1');
+  await expectStock({ A1: 6, B2: 3 });
 });

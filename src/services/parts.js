@@ -2,8 +2,9 @@ import { resolveBinId } from '../database/binRepository';
 import { ensureCategories } from '../database/categoryRepository';
 import { deletePartRows } from '../database/partDeletionRepository';
 import { mergePartRows } from '../database/partMergeRepository';
-import { loadPartIndex, savePart } from '../database/partRepository';
+import { getPart, loadPartIndex, savePart } from '../database/partRepository';
 import { findMatchingPart, getMatchedParts } from '../domain/matching';
+import { applyFormEdits, createFormValues } from '../domain/partForm';
 import { deleteUnusedPhotos } from './photos';
 
 /**
@@ -11,24 +12,30 @@ import { deleteUnusedPhotos } from './photos';
  *
  * @param {object} values The part's fields, with `category` as `{ id, name } | null` (a null id
  *   finds or creates it by name) and `stock` as `{ bin: BinChoice, quantity }[]`.
+ * @param {object} [initialValues] What the form of an existing part started with.
  * @returns {Promise<{ partId: string } | { matchingPart: object }>} A new part that matches an
  *   existing one is saved only with `allowsDuplicate`.
  */
-export function savePartForm({ database }, { values, allowsDuplicate = false }) {
+export function savePartForm({ database }, { values, initialValues, allowsDuplicate = false }) {
   return database.transaction(async (transaction) => {
     if (!values.id && !allowsDuplicate) {
       const match = findMatchingPart(await loadPartIndex(transaction, [values]), values);
       if (match.kind !== 'none') return { matchingPart: getMatchedParts(match)[0] };
     }
 
+    const storedPart = values.id && (await getPart(transaction, values.id));
+    const part = storedPart
+      ? applyFormEdits(createFormValues(storedPart), { initialValues, values })
+      : values;
+
     const stock = [];
-    for (const { bin, quantity } of values.stock) {
+    for (const { bin, quantity } of part.stock) {
       const isUntouchedDefaultRow = bin.id === null && quantity === 0;
       if (isUntouchedDefaultRow) continue;
       stock.push({ binId: await resolveBinId(transaction, bin), quantity });
     }
-    const categoryId = await resolveCategoryId(transaction, values.category);
-    return { partId: await savePart(transaction, { ...values, categoryId, stock }) };
+    const categoryId = await resolveCategoryId(transaction, part.category);
+    return { partId: await savePart(transaction, { ...part, categoryId, stock }) };
   });
 }
 

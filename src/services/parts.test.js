@@ -1,13 +1,17 @@
 import {
   createPart,
   DEFAULT_BIN,
+  getBinId,
   getStockByBinName,
   openTestServices,
 } from '../../dev/testing/inventory';
-import { listBins } from '../database/binRepository';
+import { deleteBin, listBins } from '../database/binRepository';
+import { deleteCategory } from '../database/categoryRepository';
 import { getPart } from '../database/partRepository';
 import { getProject, saveProject } from '../database/projectRepository';
 import { listStockHistory } from '../database/stockHistoryRepository';
+import { adjustStock } from '../database/stockOperations';
+import { createFormValues } from '../domain/partForm';
 import { mergeParts, savePartForm } from './parts';
 
 const FORM_VALUES = {
@@ -59,6 +63,56 @@ describe('saving the form', () => {
     await createPart(database, { partNumber: 'R-100' });
 
     expect(await saveForm({}, { allowsDuplicate: true })).toEqual({ partId: expect.any(String) });
+  });
+});
+
+describe('saving a form that was open while its part changed', () => {
+  let partId;
+  let initialValues;
+
+  const saveEdits = (edits) =>
+    savePartForm(services, { initialValues, values: { ...initialValues, ...edits } });
+  const addOneTo = async (binName) =>
+    adjustStock(database, { partId, binId: await getBinId(database, binName), delta: 1 });
+
+  beforeEach(async () => {
+    partId = await createPart(database, { category: 'Resistors', stock: { A1: 5, B2: 3 } });
+    initialValues = createFormValues(await getPart(database, partId));
+  });
+
+  test('keeps the changed stock of the rows that were not edited', async () => {
+    const [firstRow, secondRow] = initialValues.stock;
+    await addOneTo('A1');
+    await addOneTo('C3');
+
+    await saveEdits({ stock: [firstRow, { ...secondRow, quantity: 9 }] });
+
+    expect(await getStockByBinName(database, partId)).toEqual({ A1: 6, B2: 9, C3: 1 });
+  });
+
+  test('removes a row that was removed in the form', async () => {
+    await addOneTo('B2');
+
+    await saveEdits({ stock: [initialValues.stock[0]] });
+
+    expect(await getStockByBinName(database, partId)).toEqual({ A1: 5 });
+  });
+
+  test('succeeds after one of its bins was deleted', async () => {
+    const [binId, targetBinId] = initialValues.stock.map((row) => row.bin.id);
+    await deleteBin(database, { binId, targetBinId });
+
+    await saveEdits({ brand: 'Yageo' });
+
+    expect(await getStockByBinName(database, partId)).toEqual({ B2: 8 });
+  });
+
+  test('succeeds after its category was deleted', async () => {
+    await deleteCategory(database, initialValues.category.id);
+
+    await saveEdits({ brand: 'Yageo' });
+
+    expect(await getPart(database, partId)).toMatchObject({ brand: 'Yageo', categoryId: null });
   });
 });
 

@@ -101,3 +101,17 @@ test('two taps that arrive before a render add stock once', async () => {
   await screen.findByText('Added 1 to A1');
   await expectStock({ A1: 6, B2: 3 });
 });
+
+test('saving Part Edit keeps an Undo that was tapped while it was open', async () => {
+  await pressButton('Increase Quantity in A1');
+  await screen.findByText('Added 1 to A1');
+  await pressButton('Edit');
+  await fillField('Brand', 'TI');
+  await pressButton('Undo');
+  await screen.findByText('Undone');
+
+  await pressButton('Save');
+
+  await screen.findByText('TI');
+  await expectStock({ A1: 5, B2: 3 });
+});

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { createFormValues, createNewFormValues } from '../../domain/partForm';
 import { usePartToEdit } from '../../hooks/useParts';
 import { DeletedPartState } from './DeletedPartState';
-import { createFormValues, createNewFormValues } from './edit/formValues';
 import { PartForm } from './edit/PartForm';
 
 export function PartEditScreen({ route }) {

@@ -52,7 +52,10 @@ export function PartForm({ initialValues }) {
 
   function submitForm({ allowsDuplicate }) {
     return form.handleSubmit((values) =>
-      savePart.mutate({ values, allowsDuplicate }, { onSuccess: handleSaved }),
+      savePart.mutate(
+        { values, initialValues: form.formState.defaultValues, allowsDuplicate },
+        { onSuccess: handleSaved },
+      ),
     )();
   }
 

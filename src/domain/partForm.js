@@ -29,3 +29,22 @@ export function createNewFormValues(draft = {}, unsortedBinName) {
   const stock = draft.stock ?? [{ bin: { id: null, name: unsortedBinName }, quantity: 0 }];
   return { id: null, ...createFieldValues(draft), stock };
 }
+
+/**
+ * Applies only what the user edited to the part as it is stored now, so that saving keeps what
+ * changed while the form was open, such as an Undo. All three are results of `createFormValues`.
+ */
+export function applyFormEdits(storedValues, { initialValues, values }) {
+  const isEdited = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]);
+  return {
+    ...storedValues,
+    ...Object.fromEntries(Object.entries(values).filter(isEdited)),
+    stock: applyStockEdits(storedValues.stock, initialValues.stock, values.stock),
+  };
+}
+
+function applyStockEdits(storedRows, initialRows, rows) {
+  const findQuantity = (stock, bin) => stock.find((row) => row.bin.id === bin.id)?.quantity;
+  const isEdited = ({ bin }) => findQuantity(rows, bin) !== findQuantity(initialRows, bin);
+  return [...storedRows.filter((row) => !isEdited(row)), ...rows.filter(isEdited)];
+}

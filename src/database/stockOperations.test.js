@@ -183,3 +183,12 @@ describe('undo', () => {
     });
   });
 });
+
+test('undoing the move of a part with none on hand lists it in its old bin again', async () => {
+  await adjustA1(-5);
+  const operationId = await movePartsToBin(database, { partIds: [partId], targetBinId: binIds.B2 });
+
+  await undoOperation(database, operationId);
+
+  expect(await getStock()).toEqual({ A1: 0 });
+});

@@ -86,7 +86,10 @@ async function applyBatch(transaction, operationId, changes) {
   );
   await deleteEntries(transaction, entries.filter(isRemoved));
 
-  const movements = entries.filter((entry) => entry.delta !== 0 || entry.previousQuantity === null);
+  // Listing or unlisting a part with none on hand is a movement too, so that undo reverses it.
+  const movements = entries.filter(
+    (entry) => entry.delta !== 0 || entry.previousQuantity === null || isRemoved(entry),
+  );
   await insertRows(transaction, 'stock_movement', movements, (entry) => ({
     operation_id: operationId,
     part_id: entry.partId,

@@ -22,6 +22,13 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [draft, setDraft] = useState(null);
+  const [previousValue, setPreviousValue] = useState(value);
+
+  // A change from elsewhere, such as an Undo, replaces the typed text although the focus stays.
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== draft?.value) setDraft(null);
+  }
 
   const isInRange = (text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
   const text = draft?.text ?? String(value);
@@ -29,7 +36,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
   function changeText(nextText) {
     const initialValue = draft?.initialValue ?? value;
     const nextValue = isInRange(nextText) ? Number(nextText) : initialValue;
-    setDraft({ text: nextText, initialValue });
+    setDraft({ text: nextText, value: nextValue, initialValue });
     if (nextValue !== value) onChange(nextValue);
     if (nextText !== '' && !isInRange(nextText)) {
       showSnackbar(t('validation.numberRange', { min, max }));

@@ -115,3 +115,11 @@ test('saving Part Edit keeps an Undo that was tapped while it was open', async (
   await screen.findByText('TI');
   await expectStock({ A1: 5, B2: 3 });
 });
+
+test('Undo replaces a typed quantity whose field still has the focus', async () => {
+  await fillField('Quantity in A1', '120');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(screen.getByLabelText('Quantity in A1')).toHaveDisplayValue('5'));
+});

@@ -57,6 +57,7 @@ function saveDownload(database, { cloudId, content, pathsByUrl }) {
       title,
       description,
       sourceCloudId: cloudId,
+      isOnShoppingList: false,
       photoPaths: photoUrls.map((url) => pathsByUrl.get(url)).filter(Boolean),
       steps: steps.map(({ text, photoUrl }) => ({ text, photoPath: pathsByUrl.get(photoUrl) })),
       lines: matchCloudLines(await loadPartIndex(transaction, lines), lines),

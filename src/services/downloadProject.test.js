@@ -51,6 +51,10 @@ test('a download is a new local project that remembers its source', async () => 
   });
 });
 
+test('a download is left off the shopping list', async () => {
+  expect((await downloadAndLoad()).isOnShoppingList).toBe(false);
+});
+
 test('a download copies every photo to the phone', async () => {
   const { photoPaths, steps } = await downloadAndLoad();
 

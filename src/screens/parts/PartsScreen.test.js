@@ -83,3 +83,19 @@ test('Set category can create the category', async () => {
 
   expect(await findButton(/^BC547B, NPN/)).toBeOnTheScreen();
 });
+
+test('deleting the category of the active chip shows all parts again', async () => {
+  await renderApp({ services });
+  await pressRadio('ICs 1');
+  await pressButton('More');
+  await pressButton('Categories');
+  await pressButton('More for ICs');
+  await pressButton('Delete');
+  await screen.findByText('Its 1 part stays, uncategorised.');
+  await pressButton('Delete');
+  await screen.findByText(/^Deleted/);
+
+  await pressButton('Back');
+
+  expect(await findButton(/^BC547B/)).toBeOnTheScreen();
+});

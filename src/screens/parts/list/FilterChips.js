@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -13,6 +13,12 @@ const NO_FACETS = { lowStockCount: 0, categories: [] };
 export function FilterChips({ searchText, isListLoaded, value, onChange }) {
   const { data: facets = NO_FACETS } = usePartFacets(searchText, { enabled: isListLoaded });
   const { data: selectedCategory } = useCategory(value.categoryId ?? null);
+  const isCategoryDeleted = Boolean(value.categoryId) && selectedCategory === null;
+
+  useEffect(() => {
+    if (isCategoryDeleted) onChange({});
+  }, [isCategoryDeleted, onChange]);
+
   return (
     <ChipList
       facets={facets}

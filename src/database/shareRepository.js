@@ -51,3 +51,13 @@ export async function findLocalProject(database, cloudId) {
   );
   return row && { ...row, isOriginal: Boolean(row.isOriginal) };
 }
+
+/** @returns {Promise<Map<string, object>>} The share fields of every project, by its id. */
+export async function getSharesByProjectId(database) {
+  const rows = await database.getAll(
+    `SELECT id, share_state AS shareState, cloud_id AS cloudId, cloud_owner_id AS cloudOwnerId,
+       shared_at AS sharedAt, shared_content_hash AS sharedContentHash
+     FROM project`,
+  );
+  return new Map(rows.map(({ id, ...share }) => [id, share]));
+}

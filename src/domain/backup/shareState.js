@@ -7,16 +7,27 @@ const LOCAL_SHARE_FIELDS = {
 };
 
 /**
- * A backed-up project as the restoring install stores it.
+ * Whether another install shared a backed-up project.
  *
  * @param {{ ownerId: string, backupOwnerId: string | null }} installs The install that restores,
  *   and the one that made the backup. The latter owns a first share that never completed.
  */
-export function resolveShareState(project, { ownerId, backupOwnerId }) {
-  if (project.shareState === 'local') return project;
-  if ((project.cloudOwnerId ?? backupOwnerId) !== ownerId) {
-    return { ...project, ...LOCAL_SHARE_FIELDS };
-  }
-  // The upload that ran during the backup is not running now.
+export function isForeignShare(project, { ownerId, backupOwnerId }) {
+  return project.shareState !== 'local' && (project.cloudOwnerId ?? backupOwnerId) !== ownerId;
+}
+
+/**
+ * A backed-up project as the restoring install stores it.
+ *
+ * @param {object} [currentShare] The share fields of the same project on this phone. They win,
+ *   because a restore does not take the library back to the time of the backup.
+ */
+export function resolveShareState(backedUpProject, installs, currentShare) {
+  const project = {
+    ...backedUpProject,
+    ...(isForeignShare(backedUpProject, installs) && LOCAL_SHARE_FIELDS),
+    ...currentShare,
+  };
+  // An upload that is still running sets the state again when it ends.
   return project.shareState === 'publishing' ? { ...project, shareState: 'failed' } : project;
 }

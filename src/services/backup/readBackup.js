@@ -1,6 +1,7 @@
 import { deleteAllRows, insertBackupRows } from '../../database/backupRepository';
+import { getSharesByProjectId } from '../../database/shareRepository';
 import { openBackup } from '../../domain/backup/openBackup';
-import { resolveShareState } from '../../domain/backup/shareState';
+import { isForeignShare, resolveShareState } from '../../domain/backup/shareState';
 import { BACKUP_TABLES } from '../../domain/backup/tables';
 import { createDamagedError } from '../../domain/backup/zipFormat';
 import { sumBy } from '../../domain/collections';
@@ -44,13 +45,14 @@ export async function replaceAllRows(
   transaction,
   { backup, progress, ownerId, renamedPhotoPaths = new Map() },
 ) {
+  const installs = { ownerId, backupOwnerId: backup.manifest.ownerId };
+  const currentShares = await getSharesByProjectId(transaction);
   let foreignShareCount = 0;
 
   function convertRow(table, row) {
     if (table.name === 'project') {
-      const project = resolveShareState(row, { ownerId, backupOwnerId: backup.manifest.ownerId });
-      if (project.cloudId !== row.cloudId) foreignShareCount += 1;
-      return project;
+      if (row.cloudId && isForeignShare(row, installs)) foreignShareCount += 1;
+      return resolveShareState(row, installs, currentShares.get(row.id));
     }
     const photoPath = renamedPhotoPaths.get(row.photoPath);
     return photoPath ? { ...row, photoPath } : row;

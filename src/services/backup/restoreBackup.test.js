@@ -17,7 +17,9 @@ import { readPhoto } from '../../../dev/testing/photos';
 import { listParts } from '../../database/partListRepository';
 import { getPart } from '../../database/partRepository';
 import { getProject } from '../../database/projectRepository';
+import { markLocal, markShared } from '../../database/shareRepository';
 import { getOwnerId } from '../installIdentity';
+import { deleteProject } from '../projects';
 import { undoImport } from '../undoImport';
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../../../dev/fixtures', name));
@@ -138,6 +140,52 @@ describe('shares', () => {
       cloudId: null,
       cloudOwnerId: null,
     });
+  });
+
+  test('a project that was shared after the backup stays shared', async () => {
+    const { services, projectId, bytes } = await backUpShare({
+      shareState: 'local',
+      cloudId: null,
+    });
+    const ownerId = await getOwnerId(services);
+    await markShared(services.database, {
+      projectId,
+      cloudId: 'cloud-2',
+      ownerId,
+      contentHash: 'a1',
+    });
+
+    await restoreBytes(services, bytes);
+
+    expect(await getProject(services.database, projectId)).toMatchObject({
+      shareState: 'shared',
+      cloudId: 'cloud-2',
+      sharedContentHash: 'a1',
+    });
+  });
+
+  test('a project that was unshared after the backup stays local', async () => {
+    const { services, projectId, bytes } = await backUpShare({
+      shareState: 'shared',
+      cloudId: 'cloud-1',
+    });
+    await markLocal(services.database, { projectId });
+
+    await restoreBytes(services, bytes);
+
+    expect((await getProject(services.database, projectId)).shareState).toBe('local');
+  });
+
+  test('a project that was deleted after the backup comes back with its share', async () => {
+    const { services, projectId, bytes } = await backUpShare({
+      shareState: 'shared',
+      cloudId: 'cloud-1',
+    });
+    await deleteProject(services, projectId);
+
+    await restoreBytes(services, bytes);
+
+    expect((await getProject(services.database, projectId)).cloudId).toBe('cloud-1');
   });
 
   test('inspecting counts the shares that will become local', async () => {

@@ -1,6 +1,7 @@
 import { openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { importCsvFile, previewCsv } from './support/importActions';
+import { startProject } from './support/projects';
 
 const KICAD_CSV = `"Source:","night_light.kicad_sch"
 "Component Count:","5"
@@ -29,4 +30,25 @@ test("a KiCad list becomes a project's parts list, linked to the inventory", asy
 
   await expect(page.getByText('LED warm white')).toBeVisible();
   await expect(page.getByText('Short 2').filter({ visible: true })).toBeVisible();
+});
+
+test('a second import of a parts list is announced, and can be undone', async ({ page }) => {
+  await openApp(page);
+  await startProject(page, 'Night light');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Import parts list/).click();
+  await previewCsv(page, KICAD_CSV);
+  await getButton(page, 'Import 2 rows').click();
+  await getButton(page, 'Done').click();
+
+  await getButton(page, /^More$/).click();
+  await getButton(page, /^Import parts list/).click();
+  await previewCsv(page, KICAD_CSV);
+  await expect(page.getByText('This project already lists parts.')).toBeVisible();
+  await getButton(page, 'Import 2 rows').click();
+  await getButton(page, 'Undo import').click();
+  await expect(page.getByText('Import undone')).toBeVisible();
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByText('Short 4').filter({ visible: true })).toBeVisible();
 });

@@ -20,6 +20,11 @@ import { JOIN_CATEGORY, PART_SUMMARY_COLUMNS, USUAL_BIN_NAME } from './partRepos
  * @property {number} shortfall
  */
 
+/**
+ * @typedef {{ projectId: string, previousLines: ProjectLine[], lines: ProjectLine[] }} LineChange
+ *   What adding or linking lines returns, for `undoLineChanges`.
+ */
+
 /** @returns {Promise<ProjectLine[]>} In the order that the user added them. */
 export async function listProjectLines(database, projectId) {
   const rows = await database.getAll(
@@ -67,8 +72,7 @@ export function addProjectLines(database, { projectId, lines }) {
       projectId,
     ]);
     if (changes === 0) throw createProjectDeletedError(projectId);
-    const currentLines = await listProjectLines(transaction, projectId);
-    await replaceProjectLines(transaction, { projectId, lines: [...currentLines, ...newLines] });
+    return changeLines(transaction, projectId, (currentLines) => [...currentLines, ...newLines]);
   });
 }
 
@@ -80,20 +84,27 @@ export function linkProjectLines(database, { lineIds, partId }) {
       [JSON.stringify(lineIds)],
     );
     const partIdsByLineId = new Map(lineIds.map((lineId) => [lineId, partId]));
+    const lineChanges = [];
     for (const { projectId } of projects) {
-      await linkLinesToParts(transaction, { projectId, partIdsByLineId });
+      lineChanges.push(await linkLinesToParts(transaction, { projectId, partIdsByLineId }));
     }
+    return lineChanges;
   });
 }
 
 /** Links lines of one project, each to a part of its own. */
 export function linkLinesToParts(database, { projectId, partIdsByLineId }) {
+  return changeLines(database, projectId, (lines) =>
+    lines.map((line) => ({ ...line, partId: partIdsByLineId.get(line.id) ?? line.partId })),
+  );
+}
+
+/** @returns {Promise<LineChange>} */
+function changeLines(database, projectId, updateLines) {
   return database.transaction(async (transaction) => {
-    const lines = (await listProjectLines(transaction, projectId)).map((line) => ({
-      ...line,
-      partId: partIdsByLineId.get(line.id) ?? line.partId,
-    }));
-    await replaceProjectLines(transaction, { projectId, lines });
+    const previousLines = await listProjectLines(transaction, projectId);
+    await replaceProjectLines(transaction, { projectId, lines: updateLines(previousLines) });
+    return { projectId, previousLines, lines: await listProjectLines(transaction, projectId) };
   });
 }
 

@@ -5,6 +5,7 @@ import { importParts } from '../services/importParts';
 import { importPartsList } from '../services/importPartsList';
 import { planImport, readImportFile } from '../services/planImport';
 import { undoImport } from '../services/undoImport';
+import { undoLineChanges } from '../services/undoLineChanges';
 import { INLINE_ERROR_OPTIONS, useLocalMutation, useTask } from './useLocalData';
 
 /** Takes `{ uri, name, encoding? }` and resolves to an import draft. */
@@ -36,10 +37,13 @@ export function useApplyImport(projectId) {
   return { ...mutation, progress };
 }
 
-/** Takes the import's operation id. */
-export function useUndoImport() {
+/** Takes the result of `useApplyImport`. */
+export function useUndoImport({ isPartsList }) {
   return useLocalMutation(
-    ({ database }, operationId) => undoImport(database, operationId),
+    (services, result) =>
+      isPartsList
+        ? undoLineChanges(services, [result])
+        : undoImport(services.database, result.operationId),
     INLINE_ERROR_OPTIONS,
   );
 }

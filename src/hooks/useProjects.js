@@ -8,7 +8,9 @@ import {
 } from '../database/projectListRepository';
 import { getProject, saveProject, setProjectOnShoppingList } from '../database/projectRepository';
 import { deleteProject, duplicateProject, getProjectWithMatches } from '../services/projects';
+import { undoLineChanges } from '../services/undoLineChanges';
 import { useLocalMutation, useLocalPagedQuery, useLocalQuery } from './useLocalData';
+import { useUndoSnackbar } from './useStock';
 
 export function useProjectList(searchText) {
   return useLocalPagedQuery(
@@ -61,4 +63,9 @@ export function useSetProjectOnShoppingList() {
 
 export function useLinkLinesToParts() {
   return useLocalMutation(({ database }, links) => linkLinesToParts(database, links));
+}
+
+/** Returns `showUndoSnackbar(message, lineChanges)`. */
+export function useLineUndoSnackbar() {
+  return useUndoSnackbar(undoLineChanges);
 }

@@ -5,6 +5,7 @@ import { linkProjectLines } from '../database/projectLineRepository';
 import { undoOperation } from '../database/stockOperations';
 import { recordOperation } from '../database/stockRepository';
 import { findMatchingPart, getMatchedParts } from '../domain/matching';
+import { undoLineChanges } from './undoLineChanges';
 
 /**
  * The inventory part that a Purchase is for.
@@ -35,23 +36,24 @@ export function addStock(database, { partId, bin, quantity }) {
  *
  * @param {{ purchase: object, partId: string | null, bin: object, quantity: number }} options A
  *   null `partId` creates the part. `bin` is a BinChoice.
- * @returns {Promise<{ operationId: string, createdPartId: string | null }>} For `undoRestock`.
+ * @returns {Promise<{ operationId, createdPartId: string | null, lineChanges }>} For `undoRestock`.
  */
 export function restockPurchase({ database }, { purchase, partId, bin, quantity }) {
   return database.transaction(async (transaction) => {
     const { brand, partNumber, description, lineIds } = purchase;
     const targetId = partId ?? (await savePart(transaction, { brand, partNumber, description }));
-    await linkProjectLines(transaction, { lineIds, partId: targetId });
+    const lineChanges = await linkProjectLines(transaction, { lineIds, partId: targetId });
 
     const operationId = await addStock(transaction, { partId: targetId, bin, quantity });
-    return { operationId, createdPartId: partId ? null : targetId };
+    return { operationId, createdPartId: partId ? null : targetId, lineChanges };
   });
 }
 
-/** Also deletes the part that the restock created, which makes its lines free text again. */
-export function undoRestock({ database }, { operationId, createdPartId }) {
+/** Also makes the linked lines free text again, and deletes the part that the restock created. */
+export function undoRestock({ database }, { operationId, createdPartId, lineChanges }) {
   return database.transaction(async (transaction) => {
     await undoOperation(transaction, operationId);
+    await undoLineChanges({ database: transaction }, lineChanges);
     const part = createdPartId && (await getPart(transaction, createdPartId));
     const isUntouched = part?.totalQuantity === 0 && part.updatedAt === part.createdAt;
     if (isUntouched) await deletePartRows(transaction, [part.id]);

@@ -96,6 +96,17 @@ test('undo keeps a part that existed before', async () => {
   expect(await getStockByBinName(database, partId)).toEqual({});
 });
 
+test('undo unlinks the lines from a part that existed before', async () => {
+  const partId = await createPart(database, { partNumber: 'NE555P' });
+
+  await undoRestock(services, await restock(partId));
+
+  expect(await listAllLines()).toMatchObject([
+    { ...TIMER_LINE, partId: null },
+    { ...TIMER_LINE, partId: null },
+  ]);
+});
+
 test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])(
   'a failure at write %i leaves no part, bin or link',
   async (writeNumber) => {

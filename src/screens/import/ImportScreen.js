@@ -8,6 +8,7 @@ import { LeaveGuard } from '../../components/sheets/LeaveGuard';
 import { useServices } from '../../context/ServicesContext';
 import { useUnsortedBin } from '../../hooks/useBins';
 import { useApplyImport, usePlanImport } from '../../hooks/useImport';
+import { useProject } from '../../hooks/useProjects';
 import { MappingStep } from './mapping/MappingStep';
 import { PickStep } from './PickStep';
 import { PreviewStep } from './preview/PreviewStep';
@@ -25,6 +26,7 @@ export function ImportScreen({ route }) {
   const [chosenBin, setChosenBin] = useState(null);
   const unsortedBin = useUnsortedBin();
   const defaultBin = chosenBin ?? unsortedBin;
+  const { data: project } = useProject(projectId ?? null);
   const planImport = usePlanImport({ onSuccess: setPlan });
   const applyImport = useApplyImport(projectId);
 
@@ -83,6 +85,7 @@ export function ImportScreen({ route }) {
         plan={plan}
         settings={draft.settings}
         defaultBin={defaultBin}
+        addsToLines={project?.lines.length > 0}
         error={applyImport.error}
         isPlanning={planImport.isPending}
         onSettingsChange={(settings) => previewDraft({ ...draft, settings })}

@@ -38,7 +38,7 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
   const isGuarded = useDoubleTapGuard();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
-  const undoImport = useUndoImport();
+  const undoImport = useUndoImport({ isPartsList });
   const summary = summarizePlan(plan);
   const { importedCount, skippedRows } = summary;
 
@@ -73,7 +73,9 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
           <EmptyState
             icon="arrow-undo-outline"
             title={t('import.summary.undoneTitle')}
-            message={t('import.summary.undoneMessage')}
+            message={t(
+              isPartsList ? 'import.summary.undoneLinesMessage' : 'import.summary.undoneMessage',
+            )}
             action={{
               label: t('import.summary.restart'),
               variant: 'secondary',
@@ -94,13 +96,13 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
           <Banner tone="error" message={getErrorMessage(t, undoImport.error)} />
         )}
         <ButtonRow>
-          {!isPartsList && !undoImport.isSuccess && (
+          {!undoImport.isSuccess && (
             <Button
               variant="secondary"
               label={t('import.summary.undo')}
               disabled={isGuarded}
               isLoading={undoImport.isPending}
-              onPress={() => undoImport.mutate(result.operationId)}
+              onPress={() => undoImport.mutate(result)}
             />
           )}
           <Button

@@ -75,6 +75,18 @@ test('a free-text line is linked to a chosen part', async () => {
   expect(await screen.findByText('Have 8, need 2 · in B2')).toBeOnTheScreen();
 });
 
+test('Undo makes a wrongly linked line free text again', async () => {
+  await openProject({ lines: [{ description: 'Speaker', requiredQty: 2 }] });
+  await pressButton(/Have 0, need 2/);
+  await pressButton(/Choose a part to link/);
+  await pressButton(/^NE555P/);
+  await screen.findByText('Have 8, need 2 · in B2');
+
+  await pressButton('Undo');
+
+  expect(await findButton(/Speaker.*Have 0, need 2/)).toBeOnTheScreen();
+});
+
 test('the Steps segment shows the steps', async () => {
   await openProject({ steps: [{ text: 'Solder the resistors' }] });
 

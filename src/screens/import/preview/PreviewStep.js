@@ -31,6 +31,7 @@ export function PreviewStep({
   plan,
   settings,
   defaultBin,
+  addsToLines,
   error,
   isPlanning,
   onSettingsChange,
@@ -62,6 +63,7 @@ export function PreviewStep({
             message={t('import.preview.importedBeforeMessage')}
           />
         )}
+        {addsToLines && <Banner message={t('import.preview.addsToLines')} />}
         {importedCount === 0 && (
           <Banner tone="error" message={t('import.preview.nothingToImport')} />
         )}

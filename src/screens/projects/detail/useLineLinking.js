@@ -2,23 +2,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../context/ServicesContext';
 import { getPartTitle } from '../../../domain/part';
-import { useLinkLinesToParts } from '../../../hooks/useProjects';
-import { showSnackbar } from '../../../stores/snackbarStore';
+import { useLineUndoSnackbar, useLinkLinesToParts } from '../../../hooks/useProjects';
 
 /** Returns `linkLines(links)`, where each link is `{ line, part }`. */
 export function useLineLinking(projectId) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const linkLinesToParts = useLinkLinesToParts();
+  const showUndoSnackbar = useLineUndoSnackbar();
 
   return function linkLines(links) {
     const partIdsByLineId = new Map(links.map(({ line, part }) => [line.id, part.id]));
-    const onSuccess = () => {
+    const onSuccess = (lineChange) => {
       haptics.playSuccess();
-      showSnackbar(
+      showUndoSnackbar(
         links.length === 1
           ? t('projects.link.done', { part: getPartTitle(links[0].part) })
           : t('projects.link.allDone', { count: links.length }),
+        [lineChange],
       );
     };
     linkLinesToParts.mutate({ projectId, partIdsByLineId }, { onSuccess });

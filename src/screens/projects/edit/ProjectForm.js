@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ import { getProjectPhotoPaths, projectSchema } from '../../../domain/project';
 import { usePhotoDrafts } from '../../../hooks/usePhotoDrafts';
 import { useSaveProject } from '../../../hooks/useProjects';
 import { ROUTES } from '../../../navigation/routes';
+import { hideSnackbar } from '../../../stores/snackbarStore';
 import { DetailsFields } from './DetailsFields';
 import { LineFields } from './LineFields';
 import { StepFields } from './StepFields';
@@ -36,6 +37,9 @@ export function ProjectForm({ project, initialSegment = 'details' }) {
   const [lines, steps] = useWatch({ control: form.control, name: ['lines', 'steps'] });
   const isBusy =
     saveProject.isPending || saveProject.isSuccess || photoDrafts.pendingSource !== null;
+
+  // An earlier Undo would change the stored lines, and Save would then overwrite that.
+  useEffect(() => hideSnackbar(), []);
 
   function showSegment(nextSegment) {
     Keyboard.dismiss();

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { DoubleTapShield } from '../components/controls/DoubleTapShield';
 import { SnackbarHost } from '../components/feedback/SnackbarHost';
-import { DoubleTapShield } from '../components/sheets/DoubleTapShield';
 import { useTheme } from '../hooks/useTheme';
 import { RestockHost } from '../screens/retailer/RestockHost';
 import { useOverlayStore } from '../stores/overlayStore';

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { blockDoubleTap } from '../../stores/doubleTapStore';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
@@ -41,6 +42,7 @@ export function Button({
   async function handlePress() {
     if (isLoading || isRunningRef.current) return;
     isRunningRef.current = true;
+    if (!isInline) blockDoubleTap();
     try {
       await onPress();
     } finally {

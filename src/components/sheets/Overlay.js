@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { ThemeContext } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { blockDoubleTap } from '../../stores/doubleTapStore';
 import { addOverlay, removeOverlay, useOverlayStore } from '../../stores/overlayStore';
 import { hideSnackbar } from '../../stores/snackbarStore';
 
@@ -27,7 +28,11 @@ export function Overlay({ label, onClose, children }) {
     Keyboard.dismiss();
     hideSnackbar();
     addOverlay(overlayId);
-    return () => removeOverlay(overlayId);
+    blockDoubleTap();
+    return () => {
+      removeOverlay(overlayId);
+      blockDoubleTap();
+    };
   }, [overlayId]);
 
   return (

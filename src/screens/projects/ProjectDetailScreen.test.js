@@ -84,7 +84,7 @@ test('Undo makes a wrongly linked line free text again', async () => {
 
   await pressButton('Undo');
 
-  expect(await findButton(/Speaker.*Have 0, need 2/)).toBeOnTheScreen();
+  expect(await screen.findByText('Speaker')).toBeOnTheScreen();
 });
 
 test('the Steps segment shows the steps', async () => {

@@ -99,7 +99,7 @@ test('undo keeps a part that existed before', async () => {
 test('undo unlinks the lines from a part that existed before', async () => {
   const partId = await createPart(database, { partNumber: 'NE555P' });
 
-  await undoRestock(services, await restock(partId));
+  await undoRestock(services, await runRestock(partId));
 
   expect(await listAllLines()).toMatchObject([
     { ...TIMER_LINE, partId: null },

@@ -5,9 +5,15 @@ export async function pressButtons(page, ...names) {
   for (const name of names) await getButton(page, name).last().click();
 }
 
+/** Unlike a locator's click, raw mouse input does not wait until the app takes touches again. */
+function waitForTouchInput(page) {
+  return page.getByTestId('double-tap-shield').waitFor({ state: 'detached' });
+}
+
 /** Closes the topmost sheet, as a tap outside it does. */
 export async function closeSheet(page) {
   const sheetName = await page.getByRole('dialog').getAttribute('aria-label');
+  await waitForTouchInput(page);
   await page.mouse.click(4, 4);
   await page.getByRole('dialog', { name: sheetName, exact: true }).waitFor({ state: 'hidden' });
 }
@@ -22,6 +28,7 @@ export async function fillSearch(page, text) {
 
 /** Scrolls whatever is in the middle of the screen to its end. */
 export async function scrollToEnd(page) {
+  await waitForTouchInput(page);
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 10_000);
 }

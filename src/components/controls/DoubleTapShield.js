@@ -17,6 +17,7 @@ export function DoubleTapShield() {
   return (
     <View
       aria-hidden
+      testID="double-tap-shield"
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={StyleSheet.absoluteFill}

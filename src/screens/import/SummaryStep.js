@@ -19,7 +19,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoImport } from '../../hooks/useImport';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { PlannedRow } from './PlannedRow';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 function listCounts({ newPartCount, existingPartCount }, result, isPartsList) {
   const counts = isPartsList
@@ -35,7 +34,6 @@ function listCounts({ newPartCount, existingPartCount }, result, isPartsList) {
 
 export function SummaryStep({ plan, result, isPartsList, onRestart }) {
   const { t } = useTranslation();
-  const isGuarded = useDoubleTapGuard();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const undoImport = useUndoImport({ isPartsList });
@@ -100,14 +98,13 @@ export function SummaryStep({ plan, result, isPartsList, onRestart }) {
             <Button
               variant="secondary"
               label={t('import.summary.undo')}
-              disabled={isGuarded}
               isLoading={undoImport.isPending}
               onPress={() => undoImport.mutate(result)}
             />
           )}
           <Button
             label={t('common.done')}
-            disabled={isGuarded || undoImport.isPending}
+            disabled={undoImport.isPending}
             onPress={() => navigation.goBack()}
           />
         </ButtonRow>

@@ -15,7 +15,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 import { PlannedRow } from '../PlannedRow';
 import { StepHeading } from '../StepHeading';
-import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { PlanTotals } from './PlanTotals';
 
 const PREVIEW_ROW_COUNT = 20;
@@ -39,7 +38,6 @@ export function PreviewStep({
   onBack,
 }) {
   const { t } = useTranslation();
-  const isGuarded = useDoubleTapGuard();
   const { formatDate } = useFormatters();
   const { isPartsList, acceptsPossibleMatches } = settings;
   const { rows, fileName, previousImport } = plan;
@@ -123,7 +121,7 @@ export function PreviewStep({
                 ? t('import.preview.importAgain')
                 : t('import.preview.import', { count: importedCount })
             }
-            disabled={isGuarded || importedCount === 0}
+            disabled={importedCount === 0}
             isLoading={isPlanning}
             onPress={onImport}
             style={styles.mainAction}

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import packageJson from '../../package.json';
 import { crypto } from '../../src/device/crypto';
 import { locale } from '../../src/device/locale';
-import { sqlite } from '../../src/device/sqlite';
+import { createSqlite } from '../../src/device/sqlite';
 import { DEVELOPMENT_AFFILIATE_TAG, DEVELOPMENT_SUPPORT_CONTACT } from '../developmentConfig';
 import { getServerPort } from '../server/serverPort';
 import { createBarcodeScanner } from './barcodeScanner';
@@ -37,7 +37,7 @@ export async function createPreviewServices(searchParams) {
       affiliateTag: DEVELOPMENT_AFFILIATE_TAG,
       affiliateTagOverrides: {},
     },
-    sqlite,
+    sqlite: createSqlite(),
     crypto,
     locale,
     keyValueStorage: AsyncStorage,

@@ -16,14 +16,14 @@ import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { shortLinkResolver } from './shortLinkResolver';
-import { sqlite } from './sqlite';
+import { createSqlite } from './sqlite';
 import { system } from './system';
 
 /** Builds the `services` prop of App from the phone's native modules. */
 export function createDeviceServices() {
   return {
     config,
-    sqlite,
+    sqlite: createSqlite(),
     crypto,
     keyValueStorage: AsyncStorage,
     secureStorage,

@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-const TEMPORARY_DIRECTORY_NAME = 'temporary';
+import { deleteTemporaryFiles, prepareTemporaryFile } from './temporaryFiles';
 
 function getDocument(path) {
   return new File(Paths.document, path);
@@ -60,19 +59,7 @@ function createReader(file) {
  * the app.
  */
 export function createFileStore() {
-  let hasRemovedStaleFiles = false;
-
-  // Another app may still read a file after the share sheet closes, so temporary files are kept
-  // until a later launch. A directory per file lets two files have the same name.
-  function prepareTemporaryFile(fileName) {
-    if (!hasRemovedStaleFiles) {
-      hasRemovedStaleFiles = true;
-      deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
-    }
-    const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), fileName);
-    createParentDirectory(file);
-    return file;
-  }
+  deleteTemporaryFiles();
 
   return {
     getUri: (path) => getDocument(path).uri,

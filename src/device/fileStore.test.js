@@ -85,6 +85,18 @@ test('cache files of an earlier launch are removed', async () => {
   expect(new File(staleUri).exists).toBe(false);
 });
 
+test.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
+  'files that an earlier launch left in %s are removed',
+  (directoryName) => {
+    const staleFile = new File(Paths.cache, directoryName, 'stale.jpg');
+    staleFile.create({ intermediates: true });
+
+    createFileStore();
+
+    expect(staleFile.exists).toBe(false);
+  },
+);
+
 test('an upload part has the shape that XMLHttpRequest streams from disk', async () => {
   const fileStore = createFileStore();
 

@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -46,6 +47,7 @@ function AppContent({ services }) {
     <ServicesContext value={startup.data}>
       <ThemeProvider theme={theme}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        <NavigationBar style={theme.isDark ? 'light' : 'dark'} />
         <ErrorBoundary>
           {startup.isSuccess ? (
             <AppNavigation />

@@ -55,7 +55,8 @@ const plugins = [
   'expo-font',
   'expo-sqlite',
   'expo-web-browser',
-  ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
+  // Android would mirror the layout of the English fallback on a phone set to Arabic or Hebrew.
+  ['expo-localization', { supportedLocales: SUPPORTED_LOCALES, supportsRTL: false }],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-camera',
@@ -99,6 +100,7 @@ module.exports = function createAppConfig() {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: BRAND_COLOR,
     icon: './assets/icon.png',
     locales: { de: './assets/locales/de.json', fr: './assets/locales/fr.json' },
     ios: {

@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { DoubleTapShield } from '../components/controls/DoubleTapShield';
 import { SnackbarHost } from '../components/feedback/SnackbarHost';
-import { useTheme } from '../hooks/useTheme';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { RestockHost } from '../screens/retailer/RestockHost';
 import { useOverlayStore } from '../stores/overlayStore';
 import { BinLinkHandler } from './BinLinkHandler';
@@ -31,6 +31,7 @@ export function AppNavigation() {
 }
 
 function ScreenLayer({ children }) {
+  const styles = useStyles();
   const isCovered = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
   return (
     <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
@@ -54,6 +55,7 @@ function createNavigationTheme({ isDark, colors }) {
   };
 }
 
-const styles = StyleSheet.create({
-  layer: { flex: 1 },
-});
+// The white native root view would otherwise show at the edges of a transition in dark mode.
+const useStyles = createStylesHook(({ colors }) => ({
+  layer: { flex: 1, backgroundColor: colors.background },
+}));

@@ -46,6 +46,7 @@ const SHARED_COLORS = {
   onPrimary: '#1E1E1E',
   danger: '#B92B2E',
   onDanger: '#FFFFFF',
+  textSelection: 'rgba(242, 195, 27, 0.35)',
 };
 
 const GLOW_SHADOW = '0 6px 18px rgba(242, 195, 27, 0.35)';

@@ -11,7 +11,7 @@ export function OfflineNote() {
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <View aria-live="polite" style={styles.note}>
+    <View style={styles.note}>
       <Icon name="cloud-offline-outline" size={15} color="caption" />
       <Text variant="caption">{t('library.needsConnection')}</Text>
     </View>

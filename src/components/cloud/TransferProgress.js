@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { Text } from '../Text';
 
@@ -15,11 +16,11 @@ export function TransferProgress({ progress, label, photoLabelKey }) {
     completedCount < totalCount
       ? t(photoLabelKey, { position: completedCount + 1, total: totalCount })
       : label;
+  useAnnouncement(text);
+
   return (
     <View style={styles.progress}>
-      <Text aria-live="polite" variant="label">
-        {text}
-      </Text>
+      <Text variant="label">{text}</Text>
       <ProgressBar label={text} progress={completedCount / (totalCount + 1)} />
     </View>
   );

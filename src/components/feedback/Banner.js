@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
@@ -19,6 +20,7 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'error' && (title || message));
   const actionLink = action && (
     <Touchable
       disabled={action.disabled}
@@ -31,10 +33,7 @@ export function Banner({
     </Touchable>
   );
   return (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
-    >
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} style={styles.icon} />
       <View style={styles.texts}>
         {Boolean(title) && (

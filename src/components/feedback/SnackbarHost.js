@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,8 +30,7 @@ export function SnackbarHost() {
 
   useEffect(() => {
     if (!snackbar) return undefined;
-    // Android reads live regions by itself.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(snackbar.message);
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
     const timer = setTimeout(hideSnackbar, calculateDuration(snackbar));
     return () => clearTimeout(timer);
   }, [snackbar]);
@@ -51,7 +50,7 @@ export function SnackbarHost() {
     >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.snackbar}>
         <View style={styles.message}>
-          <Text role="alert" aria-live="polite" variant="secondary" color="inverseOnSurface">
+          <Text role="alert" variant="secondary" color="inverseOnSurface">
             {message}
           </Text>
         </View>

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
 
 /** The label above a control, and its error or hint below. The control repeats the label for screen readers. */
 export function Field({ label, error, hint, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (
@@ -13,7 +15,7 @@ export function Field({ label, error, hint, style, children }) {
       )}
       {children}
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       )}

@@ -4,13 +4,14 @@ import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../constants/limits';
 import { FONT_FAMILIES, MAX_FIELD_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useBufferedText } from '../../hooks/useBufferedText';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/useTheme';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../Icon';
+import { useInputAppearance } from './useInputAppearance';
 
 export function SearchField({ value, onChangeText, placeholder, style, ...props }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputAppearance = useInputAppearance();
   const { t } = useTranslation();
   const [text, changeText] = useBufferedText(value, onChangeText);
   return (
@@ -22,10 +23,7 @@ export function SearchField({ value, onChangeText, placeholder, style, ...props 
         value={text}
         onChangeText={changeText}
         placeholder={placeholder}
-        placeholderTextColor={colors.caption}
-        selectionColor={colors.primary}
-        cursorColor={colors.link}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputAppearance}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -4,10 +4,11 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_QUANTITY } from '../../constants/limits';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/useTheme';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
+import { useInputAppearance } from './useInputAppearance';
 
 const DIGIT_WIDTH = 11;
 const MAX_FONT_SCALE = 1.3;
@@ -18,7 +19,7 @@ const MAX_FONT_SCALE = 1.3;
  */
 export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputAppearance = useInputAppearance();
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [draft, setDraft] = useState(null);
@@ -73,8 +74,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        selectionColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputAppearance}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,

@@ -7,6 +7,7 @@ import { useBufferedText } from '../../hooks/useBufferedText';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { getFieldErrorMessage } from '../../i18n/errorMessage';
 import { Field } from './Field';
+import { useInputAppearance } from './useInputAppearance';
 
 /** Other props go to the text input. `isLabelHidden` keeps the label for screen readers only. */
 export function TextField({
@@ -20,7 +21,8 @@ export function TextField({
   ...props
 }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const inputAppearance = useInputAppearance();
   const [text, changeText] = useBufferedText(value, onChangeText);
   return (
     <Field label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
@@ -32,8 +34,9 @@ export function TextField({
         onChangeText={changeText}
         error={Boolean(error)}
         outlineColor={colors.outlineVariant}
-        placeholderTextColor={colors.caption}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputAppearance}
+        // By default Next would close the keyboard before the next field opens it again.
+        submitBehavior={props.returnKeyType === 'next' ? 'submit' : undefined}
         maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
         style={styles.input}
         outlineStyle={[styles.outline, Boolean(error) && styles.errorOutline]}
@@ -70,5 +73,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   input: { fontSize: TEXT_STYLES.input.fontSize, backgroundColor: colors.surface },
   outline: { borderRadius: RADII.field },
   errorOutline: { borderWidth: 1.5 },
-  multiline: { minHeight: 96, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  // Longer text scrolls within the field, which keeps the cursor above a small phone's keyboard.
+  multiline: {
+    minHeight: 96,
+    maxHeight: 180,
+    paddingTop: 14,
+    paddingBottom: 14,
+    textAlignVertical: 'top',
+  },
 }));

@@ -7,12 +7,16 @@ import { GUTTER } from '../../constants/theme';
 /** Room between the focused field and the keyboard, for a Footer and the field's error. */
 const KEYBOARD_OFFSET = 116;
 
+/** Keeps its focused field above the keyboard. As a List's `renderScrollComponent`, it does so there. */
+export function FieldScrollView(props) {
+  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...props} />;
+}
+
 /** The scrolling body of a screen, with gutters. `bottomInset` clears the tab bar on a tab root. */
 export function ScrollContent({ bottomInset, contentStyle, ...props }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
+    <FieldScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={[

@@ -37,7 +37,9 @@ export function Overlay({ label, onClose, children }) {
 
   return (
     <Portal>
+      {/* A flattened view would get no escape gesture, and `aria-hidden` would reparent its children. */}
       <View
+        collapsable={false}
         role="dialog"
         aria-label={label}
         aria-hidden={isCovered}

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII } from '../../constants/theme';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Text } from '../Text';
 import { Grabber } from './Grabber';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { useDragToClose } from './useDragToClose';
 
 const ANIMATION_DURATION_MS = 220;
@@ -23,33 +25,34 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const titleRef = useScreenReaderFocus(ANIMATION_DURATION_MS);
 
   const messageText = Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>;
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.container, { paddingTop: top + 8 }]}
+      <Animated.View
+        entering={FadeIn}
+        exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+        style={styles.scrim}
+      />
+      {/* Reanimated discards layout changes of a view while it enters, so this one fills the screen. */}
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
+        style={styles.fill}
       >
-        <Animated.View
-          entering={FadeIn}
-          exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-          style={styles.scrim}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.container, { paddingTop: top + 8 }]}
         >
           <Pressable
             role="button"
             aria-label={t('common.close')}
             onPress={onClose}
-            style={styles.fill}
+            style={StyleSheet.absoluteFill}
           />
-        </Animated.View>
-        <Animated.View
-          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-          exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
-          style={[styles.shrink, isFullHeight && styles.fill]}
-        >
           <Animated.View
             style={[
               styles.sheet,
@@ -60,7 +63,7 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <Grabber />
-                <Text role="heading" variant="title" numberOfLines={3}>
+                <Text ref={titleRef} role="heading" variant="title" numberOfLines={3}>
                   {title}
                 </Text>
               </View>
@@ -68,15 +71,12 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
             {isFullHeight ? (
               children
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                style={styles.scroll}
+              <SheetScrollView
                 contentContainerStyle={[styles.content, !message && styles.contentWithoutMessage]}
               >
                 {messageText}
                 {children}
-              </ScrollView>
+              </SheetScrollView>
             )}
             {footer && (
               <View style={[styles.footer, isFullHeight && { paddingBottom: bottom + 14 }]}>
@@ -84,8 +84,8 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
               </View>
             )}
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Overlay>
   );
 }
@@ -93,7 +93,6 @@ export function Sheet({ title, message, footer, isFullHeight = false, onClose, c
 const useStyles = createStylesHook(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
@@ -102,7 +101,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 6 },
-  scroll: { flexGrow: 0 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 4 },
   contentWithoutMessage: { paddingTop: 8 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 14 },

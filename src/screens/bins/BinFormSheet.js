@@ -36,7 +36,6 @@ export function BinFormSheet({ bin, onClose }) {
         placeholder={t('bins.edit.namePlaceholder')}
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('note')}
       />
       <FormTextField

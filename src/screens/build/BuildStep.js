@@ -7,18 +7,21 @@ import { Photo } from '../../components/photos/Photo';
 import { PhotoButton } from '../../components/photos/PhotoButton';
 import { Text } from '../../components/Text';
 import { GUTTER, RADII } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** One step, in type that can be read from across the bench. */
 export function BuildStep({ steps, stepIndex }) {
   const { t } = useTranslation();
   const { id, text, photoPath } = steps[stepIndex];
   const stepNumber = stepIndex + 1;
+  const position = t('build.steps.position', { stepNumber, stepCount: steps.length });
+  useAnnouncement(`${position}. ${text}`);
 
   return (
     <>
       <View style={styles.progress}>
-        <Text role="heading" aria-live="polite" variant="header">
-          {t('build.steps.position', { stepNumber, stepCount: steps.length })}
+        <Text role="heading" variant="header">
+          {position}
         </Text>
         <ProgressBar progress={stepNumber / steps.length} />
       </View>

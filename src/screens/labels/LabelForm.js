@@ -8,6 +8,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { SearchField } from '../../components/fields/SearchField';
 import { List } from '../../components/layout/List';
 import { ListRow } from '../../components/layout/ListRow';
+import { FieldScrollView } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { describeBin } from '../../components/parts/binTexts';
 import { GUTTER } from '../../constants/theme';
@@ -85,6 +86,7 @@ export function LabelForm({ bins, initialBinId }) {
             <List
               data={matchingBins}
               bottomInset={0}
+              renderScrollComponent={FieldScrollView}
               renderItem={renderBin}
               ListHeaderComponent={renderHeader(matchingBins)}
               ListEmptyComponent={

@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { Grabber } from '../../components/sheets/Grabber';
+import { SheetScrollView } from '../../components/sheets/SheetScrollView';
 import { useDragToClose } from '../../components/sheets/useDragToClose';
 import { Text } from '../../components/Text';
 import { GUTTER, RADII } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useMeasuredSnackbarInset } from '../../hooks/useSnackbarInset';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -22,6 +24,7 @@ export function ScanPanel({ leading, title, subtitle, footer, onClose, children 
   const { dragGesture, dragStyle } = useDragToClose(onClose);
 
   useBackHandler(onClose, useIsFocused());
+  useAnnouncement(`${title}, ${subtitle}`);
 
   // The previous bag's Undo stays within reach, without covering this bag's controls.
   const measureInset = useMeasuredSnackbarInset();
@@ -37,7 +40,7 @@ export function ScanPanel({ leading, title, subtitle, footer, onClose, children 
             <Grabber />
             <View style={styles.summary}>
               {leading}
-              <View aria-live="polite" style={styles.texts}>
+              <View style={styles.texts}>
                 <Text role="heading" variant="header" numberOfLines={2}>
                   {title}
                 </Text>
@@ -47,14 +50,7 @@ export function ScanPanel({ leading, title, subtitle, footer, onClose, children 
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Animated.View>
@@ -72,7 +68,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { gap: 14, paddingLeft: GUTTER, paddingRight: GUTTER, paddingTop: 8, paddingBottom: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: -10 },
   texts: { flex: 1, gap: 1 },
-  scroll: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: 14 },
 }));

@@ -28,7 +28,6 @@ export function IdentityFields({ form }) {
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
           onBlur={revalidateDescription}
           onSubmitEditing={() => form.setFocus('brand')}
         />
@@ -39,7 +38,6 @@ export function IdentityFields({ form }) {
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('description')}
         />
       </FieldRow>

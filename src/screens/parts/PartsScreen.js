@@ -91,7 +91,9 @@ export function PartsScreen({ navigation }) {
   return (
     <Screen>
       <PartBrowser store={store} header={header} bottomInset={tabBarInset + ADD_BUTTON_INSET} />
-      {!isSelecting && <AddButton label={t('parts.add')} onPress={() => setOpenSheet('add')} />}
+      {hasParts && !isSelecting && (
+        <AddButton label={t('parts.add')} onPress={() => setOpenSheet('add')} />
+      )}
       {openSheet === 'add' && (
         <MenuSheet title={t('parts.add')} items={sourceItems} onClose={closeSheet} />
       )}

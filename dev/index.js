@@ -26,13 +26,11 @@ async function startApp() {
 }
 
 async function loadSample(services, sampleName) {
-  const connection = await services.sqlite.open();
-  const database = await openDatabase({ ...services, sqlite: { open: () => connection } });
+  const database = await openDatabase(services);
   await loadSampleWorkshop(
     { ...services, database },
     sampleName === 'extreme' ? EXTREME_WORKSHOP : undefined,
   );
-  await connection.closeAsync();
 }
 
 if (isWideWindow()) {

@@ -55,7 +55,6 @@ export function createFakeSqlite({ filePath = ':memory:' } = {}) {
     runAsync: (sql, parameters) => execute(sql, () => runStatement(sql, parameters)),
     getAllAsync: (sql, parameters) => execute(sql, () => selectRows(sql, parameters)),
     getFirstAsync: (sql, parameters) => execute(sql, () => selectRows(sql, parameters)[0] ?? null),
-    closeAsync: async () => {},
   };
 
   return {

@@ -1,12 +1,7 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
 import { openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { addPart, getButton, openTab, pickBin } from './support/inventory';
-
-async function openBins(page) {
-  await openTab(page, 'Settings');
-  await getButton(page, /^Bins/).click();
-}
+import { addPart, getButton, openBins, pickBin } from './support/inventory';
 
 async function submitNewBin(page, name) {
   await getButton(page, 'Add bins').first().click();

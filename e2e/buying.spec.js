@@ -1,7 +1,7 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
 import { getSystemDialog, openApp, returnToApp } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { addPart, getButton, openTab } from './support/inventory';
+import { addPart, getButton, getSheetButton, openTab } from './support/inventory';
 import {
   addFreeTextLine,
   addLinkedLine,
@@ -62,7 +62,7 @@ test('a short project is bought for, becomes ready, is built, and the build is u
   await expect(getButton(page, /^R-100/)).toContainText('Have 0, need 10');
 
   await getButton(page, 'Undo build').click();
-  await getButton(page.getByRole('dialog'), 'Undo build').click();
+  await getSheetButton(page, 'Undo build').click();
   await expect(getButton(page, /^R-100/)).toContainText('Have 10, need 10');
 });
 

@@ -3,6 +3,7 @@ import ExcelJS from 'exceljs';
 import { longPress, openApp, receiveSharedFile } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { importCsvFile } from './support/importActions';
+import { getButton } from './support/inventory';
 
 test('exporting a selection gives a workbook with a header and the selected parts', async ({
   page,
@@ -12,11 +13,11 @@ test('exporting a selection gives a workbook with a header and the selected part
     page,
     'Part number,Bin,Quantity\n0603,A1,1\nC-200,A1,2\nD-300,B2,3\nR-100,B2,4',
   );
-  await page.getByRole('button', { name: 'Done' }).click();
-  await longPress(page.getByRole('button', { name: /0603/ }));
+  await getButton(page, 'Done').click();
+  await longPress(getButton(page, /0603/));
   await page.getByRole('checkbox', { name: /R-100/ }).click();
 
-  const file = await receiveSharedFile(page, page.getByRole('button', { name: 'Export' }));
+  const file = await receiveSharedFile(page, getButton(page, 'Export'));
 
   const workbook = await new ExcelJS.Workbook().xlsx.load(file.buffer);
   const sheet = workbook.getWorksheet('Parts');

@@ -1,15 +1,14 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { chooseFile, openApp } from './support/actions';
+import { openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { importCsvFile, previewCsv } from './support/importActions';
+import { chooseCsv, importCsvFile, previewCsv } from './support/importActions';
+import { getButton, openBins } from './support/inventory';
 
 const PARTS_CSV = `Brand,Part number,Description,Category,Bin,Quantity
 Acme,R-100,10k 1%,Resistors,A1,5
 Acme,C-200,100nF,Capacitors,B2,3
 Acme,,,Resistors,A1,9
 ,,Felt,Textiles,B2,2`;
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -23,8 +22,7 @@ test('an import skips the invalid row and creates the missing bins and categorie
   await expect(page.getByText('Skipped: No part number or description')).toBeVisible();
 
   await getButton(page, 'Done').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(page, /^Bins/).click();
+  await openBins(page);
   await expect(getButton(page, /^A1/)).toBeVisible();
   await expect(getButton(page, /^B2/)).toBeVisible();
   await getButton(page, 'Back').click();
@@ -58,12 +56,7 @@ test('every step of an import is accessible', async ({ page }) => {
   await getButton(page, 'Choose file').waitFor();
   await expectNoAccessibilityViolations(page);
 
-  const file = {
-    name: 'parts.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(`${PARTS_CSV}\n,X1,,,,1.000`),
-  };
-  await chooseFile(page, getButton(page, 'Choose file'), file);
+  await chooseCsv(page, `${PARTS_CSV}\n,X1,,,,1.000`);
   await getButton(page, 'Preview 5 rows').waitFor();
   await expectNoAccessibilityViolations(page);
 

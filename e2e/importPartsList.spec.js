@@ -1,6 +1,7 @@
 import { openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { importCsvFile, previewCsv } from './support/importActions';
+import { getButton } from './support/inventory';
 import { startProject } from './support/projects';
 
 const KICAD_CSV = `"Source:","night_light.kicad_sch"
@@ -10,8 +11,6 @@ const KICAD_CSV = `"Source:","night_light.kicad_sch"
 "1","3","R1, R2, R3","10k","R-100",""
 "2","","D1","LED warm white","",""
 "3","1","J1","Debug header","","DNP"`;
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test("a KiCad list becomes a project's parts list, linked to the inventory", async ({ page }) => {
   await openApp(page);

@@ -1,7 +1,7 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
 import { getSystemDialog, openApp, returnToApp, scanPayload } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { addPart, getButton, openTab } from './support/inventory';
+import { addPart, getButton, openBins, openScanner, openTab } from './support/inventory';
 import { readQrCode } from './support/qrCode';
 
 /** Starts a workshop with bins A1 and B2, prints their labels and ends on the Bins screen. */
@@ -9,8 +9,7 @@ async function printAndReadLabel(page, binName) {
   await openApp(page);
   await addPart(page, { partNumber: 'LM358P', stock: { A1: 3 } });
   await addPart(page, { partNumber: 'NE555P', stock: { B2: 8 } });
-  await openTab(page, 'Settings');
-  await getButton(page, /^Bins/).click();
+  await openBins(page);
   await getButton(page, 'Print labels').click();
   await expect(getButton(page, 'Print 2 labels')).toBeVisible();
   await expectNoAccessibilityViolations(page);
@@ -34,7 +33,7 @@ test('a printed label opens its bin after a rename', async ({ page }) => {
   await getButton(page, 'Back').click();
   await openTab(page, 'Parts');
 
-  await getButton(page, 'Scan a bag or a bin').click();
+  await openScanner(page);
   await scanPayload(page, payload);
 
   await expect(page.getByRole('heading', { name: 'Timers' })).toBeVisible();

@@ -1,15 +1,14 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { chooseFile, openApp } from './support/actions';
+import { openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { addPart, getButton, openTab } from './support/inventory';
+import { addPart, getButton, getSheetButton, openTab } from './support/inventory';
 import {
   addProjectWithPhotos,
-  createPhotoFile,
   createUniqueName,
-  getSheetButton,
   searchLibrary,
   startFirstShare,
 } from './support/library';
+import { addPartPhoto } from './support/photos';
 
 async function shareNewProject(page, project) {
   await addProjectWithPhotos(page, project);
@@ -130,8 +129,7 @@ test('a published part is copied from the cloud with its photo and no stock', as
   await addPart(page, { brand: 'TI', partNumber, stock: { A1: 5 } });
   await getButton(page, /^LM386/).click();
   await getButton(page, 'Edit').click();
-  await chooseFile(page, getButton(page, 'Library'), await createPhotoFile(page, 'teal'));
-  await expect(getButton(page, 'Remove')).toBeVisible();
+  await addPartPhoto(page);
   await getButton(page, 'Save').click();
   await getButton(page, 'Publish to cloud').click();
   await expectNoAccessibilityViolations(page);

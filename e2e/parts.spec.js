@@ -1,7 +1,8 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { chooseFile, getSystemDialog, openApp, returnToApp } from './support/actions';
+import { getSystemDialog, openApp, returnToApp } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { addPart, getButton } from './support/inventory';
+import { addPartPhoto } from './support/photos';
 
 test('a fresh install opens on the empty Parts tab with no sign-in', async ({ page }) => {
   await openApp(page);
@@ -40,17 +41,8 @@ test('a photo is stored at 1600 px and is still there after a restart', async ({
   await openApp(page);
   await getButton(page, /^Manual/).click();
   await page.getByLabel('Part number').fill('R-100');
-  const photoUrl = await page.evaluate(() =>
-    Object.assign(document.createElement('canvas'), { width: 3200, height: 2400 }).toDataURL(),
-  );
-  const photo = {
-    name: 'part.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from(photoUrl.split(',')[1], 'base64'),
-  };
 
-  await chooseFile(page, getButton(page, 'Library'), photo);
-  await expect(getButton(page, 'Remove')).toBeVisible();
+  await addPartPhoto(page, { width: 3200, height: 2400 });
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'View photo')).toBeVisible();
   await openApp(page);

@@ -2,14 +2,10 @@ import { expectNoAccessibilityViolations } from './support/accessibility';
 import { getSystemDialog, openApp, scanPayload } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { importCsvFile } from './support/importActions';
-import { addPart, getButton, pickBin } from './support/inventory';
+import { addPart, getButton, openScanner, pickBin } from './support/inventory';
 
 const DIGIKEY_BAG = '[)><RS>06<GS>P296-1411-5-ND<GS>1PNE555P<GS>Q25<RS><EOT>';
 const TME_BAG = 'QTY:10 PN:BC547B-DIO MFR:DIOTEC MPN:BC547B RoHS https://www.tme.eu/details/x';
-
-async function openScanner(page) {
-  await getButton(page, 'Scan a bag or a bin').click();
-}
 
 test('one tap a bag restocks a known part and creates an unknown one', async ({ page }) => {
   await openApp(page);

@@ -2,6 +2,10 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
+export function getSheetButton(page, name) {
+  return getButton(page.getByRole('dialog'), name);
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
@@ -29,4 +33,13 @@ export async function addPart(page, { partNumber, brand = '', description = '', 
   }
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
+}
+
+export async function openBins(page) {
+  await openTab(page, 'Settings');
+  await getButton(page, /^Bins/).click();
+}
+
+export async function openScanner(page) {
+  await getButton(page, 'Scan a bag or a bin').click();
 }

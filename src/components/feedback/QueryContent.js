@@ -16,8 +16,12 @@ function ErrorState({ error, onRetry }) {
   );
 }
 
-/** Shows the loading or error state of a query, or else calls `children` with its data. */
-export function QueryContent({ query, children }) {
+/**
+ * Shows the loading or error state of a query, or else calls `children` with its data.
+ * `deletedState` is for a query of one record, whose data is null once that record is deleted.
+ */
+export function QueryContent({ query, deletedState, children }) {
   if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-  return query.data === undefined ? <SkeletonRows /> : children(query.data);
+  if (query.data === undefined) return <SkeletonRows />;
+  return query.data === null ? deletedState : children(query.data);
 }

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { CheckMark } from '../controls/CheckMark';
-import { ListRow } from '../layout/ListRow';
+import { ChoiceRow } from '../controls/ChoiceRow';
 import { Sheet } from './Sheet';
 
 /**
@@ -15,14 +14,11 @@ export function ChoiceSheet({ options, value, onChange, onClose, children, ...pr
       {children}
       <View role="radiogroup">
         {options.map((option) => (
-          <ListRow
+          <ChoiceRow
             key={String(option.value)}
-            isDense
-            role="radio"
-            aria-checked={option.value === value}
+            isChecked={option.value === value}
             title={option.label}
             subtitle={option.description}
-            trailing={<CheckMark isChecked={option.value === value} />}
             onPress={() => {
               onClose();
               onChange(option.value);

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { ProgressState } from '../../components/feedback/ProgressState';
 import { Footer } from '../../components/layout/Footer';
 import { Header } from '../../components/layout/Header';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -19,20 +18,18 @@ const ICONS = {
 /** @param {{ kind: keyof ICONS, task: { progress: number, cancel: () => void } }} props */
 export function TaskProgress({ kind, task }) {
   const { t } = useTranslation();
-  const title = t(`backup.progress.${kind}.title`);
   // Once its progress is complete, a restore is committing and can no longer be stopped.
   const isCancelable = task.progress < 1;
   return (
     <>
       <Header title={t('backup.title')} />
       <ScrollContent contentStyle={styles.content}>
-        <EmptyState
+        <ProgressState
           icon={ICONS[kind]}
-          title={title}
+          title={t(`backup.progress.${kind}.title`)}
           message={t(`backup.progress.${kind}.message`)}
-          style={styles.description}
+          progress={task.progress}
         />
-        <ProgressBar progress={task.progress} label={title} style={styles.bar} />
         <Text aria-hidden variant="rowTitle" style={styles.percent}>
           {t('backup.progress.percent', { progress: task.progress })}
         </Text>
@@ -60,7 +57,5 @@ export function TaskProgress({ kind, task }) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  description: { paddingTop: 0, paddingBottom: 14 },
-  bar: { height: 8, marginHorizontal: 24 },
   percent: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -15,8 +15,8 @@ export function BuildScreen({ route }) {
   return (
     <Screen>
       <Header isModal title={t('build.action')} subtitle={query.data?.title} />
-      <QueryContent query={query}>
-        {(project) => (project ? <BuildFlow project={project} /> : <DeletedProjectState />)}
+      <QueryContent query={query} deletedState={<DeletedProjectState />}>
+        {(project) => <BuildFlow project={project} />}
       </QueryContent>
     </Screen>
   );

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckMark } from '../../components/controls/CheckMark';
+import { ChoiceRow } from '../../components/controls/ChoiceRow';
 import { Banner } from '../../components/feedback/Banner';
 import { TextField } from '../../components/fields/TextField';
-import { ListRow } from '../../components/layout/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useCreateReport } from '../../hooks/useLibrary';
 import { getErrorMessage } from '../../i18n/errorMessage';
@@ -51,13 +50,10 @@ export function ReportSheet({ targetType, cloudId, onClose }) {
       )}
       <View role="radiogroup">
         {REASONS.map((value) => (
-          <ListRow
+          <ChoiceRow
             key={value}
-            isDense
-            role="radio"
-            aria-checked={value === reason}
+            isChecked={value === reason}
             title={t(`library.report.reasons.${value}`)}
-            trailing={<CheckMark isChecked={value === reason} />}
             onPress={() => setReason(value)}
           />
         ))}

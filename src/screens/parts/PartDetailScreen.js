@@ -50,7 +50,6 @@ export function PartDetailScreen({ navigation, route }) {
   ];
 
   function renderPart() {
-    if (!part) return <DeletedPartState />;
     return (
       <ScrollContent>
         <PartSummary part={part} />
@@ -80,7 +79,9 @@ export function PartDetailScreen({ navigation, route }) {
           </>
         )}
       </Header>
-      <QueryContent query={query}>{renderPart}</QueryContent>
+      <QueryContent query={query} deletedState={<DeletedPartState />}>
+        {renderPart}
+      </QueryContent>
       {openSheet === 'menu' && (
         <MenuSheet title={getPartTitle(part)} items={menuItems} onClose={closeSheet} />
       )}

@@ -18,7 +18,7 @@ export function ProjectDetailScreen({ route }) {
     return (
       <Screen>
         <Header />
-        <QueryContent query={query}>{() => <DeletedProjectState />}</QueryContent>
+        <QueryContent query={query} deletedState={<DeletedProjectState />} />
       </Screen>
     );
   }

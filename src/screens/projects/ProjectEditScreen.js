@@ -26,14 +26,8 @@ export function ProjectEditScreen({ route }) {
 
 function ExistingProjectForm({ projectId, initialSegment }) {
   return (
-    <QueryContent query={useProjectToEdit(projectId)}>
-      {(project) =>
-        project ? (
-          <ProjectForm project={project} initialSegment={initialSegment} />
-        ) : (
-          <DeletedProjectState />
-        )
-      }
+    <QueryContent query={useProjectToEdit(projectId)} deletedState={<DeletedProjectState />}>
+      {(project) => <ProjectForm project={project} initialSegment={initialSegment} />}
     </QueryContent>
   );
 }

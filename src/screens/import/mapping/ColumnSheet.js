@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/controls/Button';
-import { CheckMark } from '../../../components/controls/CheckMark';
-import { ListRow } from '../../../components/layout/ListRow';
+import { ChoiceRow } from '../../../components/controls/ChoiceRow';
 import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { formatSample, getColumnName } from './columnTexts';
@@ -44,14 +43,12 @@ export function ColumnSheet({ field, table, columnIndexes, onChange, onClose }) 
         const isChecked = columnIndexes.includes(value);
         const otherIndexes = columnIndexes.filter((index) => index !== value);
         return (
-          <ListRow
+          <ChoiceRow
             key={value}
-            isDense
             role="checkbox"
-            aria-checked={isChecked}
+            isChecked={isChecked}
             title={label}
             subtitle={description}
-            trailing={<CheckMark isChecked={isChecked} />}
             onPress={() => onChange(isChecked ? otherIndexes : [...otherIndexes, value])}
           />
         );

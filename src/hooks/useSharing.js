@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { markLocal } from '../database/shareRepository';
 import { publishPart, removeCloudPart } from '../services/cloudParts';
-import {
-  getShareStatus,
-  removeCloudProject,
-  shareProject,
-  unshareProject,
-} from '../services/shareProject';
+import { shareProject } from '../services/shareProject';
+import { getShareStatus } from '../services/shareStatus';
+import { removeCloudProject, unshareProject } from '../services/unshareProject';
 import { setShareAttempt } from '../stores/shareAttemptStore';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useCloudList, useCloudMutation, useRemoveFromCloudLists } from './useCloudData';
@@ -23,9 +20,7 @@ export function useShareStatus(project) {
   const { data } = useLocalQuery(
     ['shareStatus', project],
     () => getShareStatus(services, project),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
   return data ?? DEFAULT_SHARE_STATUS;
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 export function findButton(name) {
   return screen.findByRole('button', { name });
@@ -29,4 +30,13 @@ export async function fillField(label, text) {
 /** Replaces the field's text, and then blurs it. */
 export async function pasteText(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Tells the app that it is in the foreground again. */
+export function returnToForeground() {
+  return act(async () => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === 'change') listener('active');
+    }
+  });
 }

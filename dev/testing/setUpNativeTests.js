@@ -1,6 +1,7 @@
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -39,4 +40,6 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // `returnToForeground` must not reach the listeners of an earlier test.
+  AppState.addEventListener.mockClear();
 });

@@ -42,7 +42,9 @@ test('the decoded image is released when saving fails', async () => {
   const { image } = mockSourceImage(640, 480);
   image.saveAsync.mockRejectedValue(new Error('disk full'));
 
-  await expect(imageProcessor.resizeToJpeg('file:///source.jpg', OPTIONS)).rejects.toThrow();
+  await expect(imageProcessor.resizeToJpeg('file:///source.jpg', OPTIONS)).rejects.toThrow(
+    'disk full',
+  );
 
   expect(image.release).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import { createFakeApi } from '../../dev/fakeApi';
 import { createPart } from '../../dev/testing/inventory';
 import { countRequests, startConnectedServices } from '../../dev/testing/library';
 import { readPhoto } from '../../dev/testing/photos';
+import { listProjects } from '../database/projectListRepository';
 import { getProject } from '../database/projectRepository';
 import { downloadProject } from './downloadProject';
 
@@ -20,7 +21,7 @@ const downloadAndLoad = async () => getProject(services.database, await runDownl
 
 async function listStoredData() {
   return {
-    projects: await services.database.getAll('SELECT id FROM project'),
+    projects: (await listProjects(services.database)).items,
     files: await services.fileStore.listFiles('photos'),
   };
 }

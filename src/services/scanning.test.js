@@ -65,7 +65,7 @@ describe('addBag', () => {
   test.each([1, 2, 3, 4, 5])('creates no part when write %i fails', async (writeNumber) => {
     services.sqlite.failAtWrite(writeNumber);
 
-    await expect(addNewPart()).rejects.toThrow();
+    await expect(addNewPart()).rejects.toThrow('disk is full');
 
     expect(await listImportedParts(database)).toEqual([]);
   });

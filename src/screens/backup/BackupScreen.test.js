@@ -56,26 +56,43 @@ test('Settings says when there is no backup', async () => {
   expect(await findButton('No backup yet')).toBeOnTheScreen();
 });
 
-test('a backup is shared, and Settings shows its date', async () => {
+test('a backup goes to the share sheet', async () => {
   await renderBackupScreen();
 
   await pressButton('Back up');
+
   await screen.findByText('Backup made');
+  expect(services.shareSheet.sharedFiles).toHaveLength(1);
+});
+
+test("Settings shows the last backup's date", async () => {
+  await renderBackupScreen();
+  await pressButton('Back up');
+  await screen.findByText('Backup made');
+
   await pressButton('Back');
 
-  expect(services.shareSheet.sharedFiles).toHaveLength(1);
   expect(await findButton(/^Last backup \w+ \d+$/)).toBeOnTheScreen();
 });
 
-test('a running backup shows progress and keeps the screen awake', async () => {
+test('a running backup shows its progress', async () => {
   await renderBackupScreen();
-  const resumeReads = pausePhotoReads(services);
+  pausePhotoReads(services);
 
   await pressButton('Back up');
 
   expect(await screen.findByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while a backup runs', async () => {
+  await renderBackupScreen();
+  const resumeReads = pausePhotoReads(services);
+  await pressButton('Back up');
+  await screen.findByRole('progressbar');
   expect(services.system.wakeLockCount).toBe(1);
+
   await resumeReads();
+
   await screen.findByText('Backup made');
   expect(services.system.wakeLockCount).toBe(0);
 });

@@ -44,7 +44,7 @@ test('building two draws on two bins', async () => {
   expect(await findPick('1 × R-100 from B2')).toBeOnTheScreen();
 });
 
-test('a pick whose quantity changes loses its tick', async () => {
+test('a pick whose quantity changes is no longer checked', async () => {
   await startBuild();
   await userEvent.press(await findPick('3 × R-100 from A1'));
 
@@ -73,7 +73,7 @@ test('the screen stays awake only until the build is left', async () => {
   expect(services.system.wakeLockCount).toBe(0);
 });
 
-test('leaving with a tick asks first', async () => {
+test('leaving with a checked pick asks first', async () => {
   await startBuild();
   await userEvent.press(await findPick('3 × R-100 from A1'));
 

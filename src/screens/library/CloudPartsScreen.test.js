@@ -5,6 +5,8 @@ import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
+import { listPartIds } from '../../database/partListRepository';
+import { getPart } from '../../database/partRepository';
 
 let fakeApi;
 let services;
@@ -33,9 +35,12 @@ test('a cloud part is saved with its photo and no stock', async () => {
   await pressButton('Save');
 
   await findButton('View photo');
-  expect(
-    await services.database.getAll('SELECT brand, total_quantity, source_cloud_id FROM part'),
-  ).toEqual([{ brand: 'TI', total_quantity: 0, source_cloud_id: cloudId }]);
+  const [partId] = await listPartIds(services.database, {});
+  expect(await getPart(services.database, partId)).toMatchObject({
+    brand: 'TI',
+    totalQuantity: 0,
+    sourceCloudId: cloudId,
+  });
 });
 
 test('a part that the inventory holds is marked', async () => {

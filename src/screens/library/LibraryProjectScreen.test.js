@@ -1,10 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { findButton, openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
+import {
+  fillField,
+  findButton,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../../../dev/testing/screenActions';
 import { downloadProject } from '../../services/downloadProject';
 
 let fakeApi;
@@ -33,7 +39,7 @@ async function fillReport() {
   await pressButton('More');
   await pressButton(/^Report this project/);
   await pressRadio('Spam or advertising');
-  fireEvent.changeText(screen.getByLabelText('Details (optional)'), 'Links to a shop');
+  await fillField('Details (optional)', 'Links to a shop');
 }
 
 beforeEach(async () => {

@@ -11,13 +11,12 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
+import { fillField, findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
 
 let fakeApi;
 let services;
 
-const typeSearch = (text) =>
-  fireEvent.changeText(screen.getByLabelText('Search projects or parts'), text);
+const typeSearch = (text) => fillField('Search projects or parts', text);
 
 function setOnline(isOnline) {
   fakeApi.setOutage(!isOnline);
@@ -77,7 +76,7 @@ test('an empty library invites the first share', async () => {
 test('a search with no match says so', async () => {
   await openLibrary();
 
-  typeSearch('theremin');
+  await typeSearch('theremin');
 
   expect(await screen.findByText('No projects match')).toBeOnTheScreen();
 });
@@ -86,10 +85,10 @@ test('a slow reply to an old search does not replace a newer one', async () => {
   const oldSearch = fakeApi.holdRequest({ query: { q: 'clock' } }, { isApplied: true });
   await openLibrary();
   await findButton(/^Binary clock/);
-  typeSearch('clock');
+  await typeSearch('clock');
   await waitFor(() => expect(fakeApi.listRequests().at(-1).query.q).toBe('clock'));
   fakeApi.seedProject({ title: 'Drum machine' });
-  typeSearch('drum');
+  await typeSearch('drum');
   await findButton(/^Drum machine/);
 
   await act(async () => oldSearch.release());
@@ -156,7 +155,7 @@ test('an offline search looks through the cached page', async () => {
   await openLibrary();
   await findButton(/^Drum machine/);
 
-  typeSearch('555');
+  await typeSearch('555');
 
   await waitForElementToBeRemoved(() => screen.queryByText('Drum machine'));
   expect(screen.getByText('Binary clock')).toBeOnTheScreen();

@@ -1,10 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { importCsv, listImportedParts } from '../../../dev/testing/importCsv';
 import { openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
+import {
+  findButton,
+  pressButton,
+  pressRadio,
+  returnToForeground,
+} from '../../../dev/testing/screenActions';
 import { listBins } from '../../database/binRepository';
 import { createBinLink } from '../../domain/barcode';
 
@@ -234,10 +238,9 @@ describe('the camera', () => {
     services.barcodeScanner.setPermissionGranted(false);
     await openScanner();
     await findButton('Open settings');
-    const [, notifyAppState] = AppState.addEventListener.mock.calls.at(-1);
 
     services.barcodeScanner.setPermissionGranted(true);
-    await act(async () => notifyAppState('active'));
+    await returnToForeground();
 
     expect(services.barcodeScanner.isScanning()).toBe(true);
   });

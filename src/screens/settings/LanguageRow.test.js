@@ -1,30 +1,29 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createFakeLocale } from '../../../dev/testing/fakeLocale';
 import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  returnToForeground,
+} from '../../../dev/testing/screenActions';
 
 function renderAppOnPhone(languageTag) {
   return renderApp({ services: createTestServices({ locale: createFakeLocale(languageTag) }) });
 }
 
-async function chooseLanguage(user, languageName) {
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await user.press(await screen.findByRole('button', { name: /^Language/ }));
-  await user.press(await screen.findByRole('radio', { name: languageName }));
+async function chooseLanguage(languageName) {
+  await openTab('Settings');
+  await pressButton(/^Language/);
+  await pressRadio(languageName);
 }
 
 async function changePhoneLanguage(services, languageTag) {
   Object.assign(services.locale, createFakeLocale(languageTag));
-  await act(async () => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === 'change') listener('active');
-    }
-  });
+  await returnToForeground();
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test("the app starts in the phone's language", async () => {
   await renderAppOnPhone('fr-CA');
@@ -33,9 +32,9 @@ test("the app starts in the phone's language", async () => {
 });
 
 test('choosing a language translates the app at once', async () => {
-  const { user } = await renderAppOnPhone('en-US');
+  await renderAppOnPhone('en-US');
 
-  await chooseLanguage(user, 'Deutsch');
+  await chooseLanguage('Deutsch');
 
   expect(await screen.findByRole('tab', { name: 'Teile' })).toBeOnTheScreen();
 });
@@ -49,8 +48,8 @@ test("the app follows a change of the phone's language in the background", async
 });
 
 test("a chosen language overrides a change of the phone's language", async () => {
-  const { services, user } = await renderAppOnPhone('en-US');
-  await chooseLanguage(user, 'Français');
+  const { services } = await renderAppOnPhone('en-US');
+  await chooseLanguage('Français');
 
   await changePhoneLanguage(services, 'de-DE');
 

@@ -16,6 +16,7 @@ import { getStockByBinName, openTestServices } from '../../../dev/testing/invent
 import { readPhoto } from '../../../dev/testing/photos';
 import { listParts } from '../../database/partListRepository';
 import { getPart } from '../../database/partRepository';
+import { listProjects } from '../../database/projectListRepository';
 import { getProject } from '../../database/projectRepository';
 import { markLocal, markShared } from '../../database/shareRepository';
 import { getOwnerId } from '../installIdentity';
@@ -203,10 +204,8 @@ test.each(['backup-v1.zip', 'backup-v1-rezipped.zip'])('%s restores', async (fil
   await restoreBytes(services, readFixture(fileName));
 
   const { items: resistors } = await listParts(database, { filter: { searchText: '4k7' } });
-  const project = await getProject(
-    database,
-    (await database.getFirst('SELECT id FROM project')).id,
-  );
+  const { items: projects } = await listProjects(database);
+  const project = await getProject(database, projects[0].id);
   expect(resistors).toMatchObject([{ partNumber: 'A-R1', totalQuantity: 100 }]);
   expect(project).toMatchObject({ title: 'A synth', steps: [{ text: 'Solder' }] });
   expect(await getStockByBinName(database, project.lines[0].partId)).toEqual({

@@ -65,7 +65,11 @@ CREATE INDEX part_by_category_description
   ON part (category_id, description_sort_key, title_sort_key);
 CREATE INDEX part_by_category_quantity ON part (category_id, total_quantity, title_sort_key);
 CREATE INDEX part_by_match_key ON part (match_key);
-CREATE INDEX part_low_stock ON part (title_sort_key) WHERE total_quantity < minimum_quantity;
+-- Holds every sort column, so that sorting the parts that run low does not read the table.
+CREATE INDEX part_low_stock ON part (
+  title_sort_key, brand_sort_key, category_sort_key, description_sort_key,
+  total_quantity, minimum_quantity
+) WHERE total_quantity < minimum_quantity;
 CREATE INDEX part_by_photo ON part (photo_path) WHERE photo_path IS NOT NULL;
 CREATE INDEX part_by_retailer_product ON part (retailer_product_id)
   WHERE retailer_product_id IS NOT NULL;

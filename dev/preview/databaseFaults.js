@@ -19,7 +19,6 @@ export function createDatabaseFaults(sqlite) {
       runAsync: (sql, params) => connection.runAsync(sql, params),
       getAllAsync: (sql, params) => runRead(() => connection.getAllAsync(sql, params)),
       getFirstAsync: (sql, params) => runRead(() => connection.getFirstAsync(sql, params)),
-      closeAsync: () => connection.closeAsync(),
     };
   }
 

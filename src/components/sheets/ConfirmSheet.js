@@ -4,7 +4,10 @@ import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { Sheet } from './Sheet';
 
-/** A sheet with Cancel and one action, for a question or a short form. The caller closes it. */
+/**
+ * A sheet with Cancel and one action, for a question or a short form. The caller closes it. It
+ * stays open while `isLoading`: closing would look like cancelling, but the action would go on.
+ */
 export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
@@ -19,7 +22,12 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        disabled={isLoading}
+        onPress={onCancel}
+      />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
@@ -29,5 +37,5 @@ export function ConfirmSheet({
       />
     </ButtonRow>
   );
-  return <Sheet footer={footer} onClose={onClose} {...props} />;
+  return <Sheet footer={footer} onClose={() => !isLoading && onClose()} {...props} />;
 }

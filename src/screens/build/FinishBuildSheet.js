@@ -21,7 +21,12 @@ export function FinishBuildSheet({ plan, uncheckedCount, isLoading, onConfirm, o
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        disabled={isLoading}
+        onPress={onClose}
+      />
     </>
   );
 
@@ -30,7 +35,7 @@ export function FinishBuildSheet({ plan, uncheckedCount, isLoading, onConfirm, o
       title={t(`build.finish.${variant}.title`)}
       message={t('build.finish.message', { count: takenQuantity })}
       footer={footer}
-      onClose={onClose}
+      onClose={() => !isLoading && onClose()}
     >
       {shortLines.length > 0 && <ShortfallBanner shortLines={shortLines} maxLineCount={Infinity} />}
       {uncheckedCount > 0 && (

@@ -79,7 +79,8 @@ export function PartsScreen({ navigation }) {
     onPress: () => navigation.navigate(route),
   }));
 
-  if (counts?.partCount === 0) {
+  // A selection hides the tab bar, and only the list can end it.
+  if (counts?.partCount === 0 && !isSelecting) {
     return (
       <Screen>
         {header}

@@ -34,3 +34,15 @@ test('offline, Publish to cloud is disabled with a note', async () => {
 
   expect(await findButton('Publish to cloud, Needs connection')).toBeDisabled();
 });
+
+test('the sheet offers no way out while the part is being published', async () => {
+  fakeApi.holdRequest({});
+  await pressButton('Publish to cloud');
+  await pressButton('I accept');
+  await pressButton('Publish');
+  await screen.findByRole('button', { name: 'Cancel', disabled: true });
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Publish this part?')).toBeOnTheScreen();
+});

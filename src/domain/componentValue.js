@@ -5,7 +5,8 @@ const RESISTANCE_PREFIXES = ['r', 'k', 'meg'];
 
 // A value starts a word. Potentiometers are marked with their taper, as in B10K or 10kB.
 const START = String.raw`(?<![a-z\d\u00c0-\u024f]|\d[.,])(?:[ab](?=\d+k))?`;
-const END = String.raw`(?:(?<=k)[ab])?(?![a-z\d\u00c0-\u024f])`;
+// Marketplace listings join a capacitor's voltage to its value, as in 10uF25V.
+const END = String.raw`(?:(?<=k)[ab])?(?:(?![a-z\d\u00c0-\u024f])|(?<=f)(?=\d{1,4}(?:\.\d)?k?v))`;
 const INTEGER = String.raw`(?:0|[1-9]\d{0,8})`;
 const PREFIX = 'meg|[pnuμmrk]';
 const UNIT = 'ohms?|ω|f|h';

@@ -5,6 +5,7 @@ const SPACED_MEASURE_PATTERN = /(?<![\d.,])(\d[\d.,]*) (%|(?:mm|cm|v|a|ma|mah|w|
 const MILLIMETRE_PATTERN = /(?<![\d.,])(\d+(?:\.\d+)?) ?mm\b/g;
 const PART_NUMBER_LIKE_PATTERN = /\d[a-z]+\d/;
 const RKM_VALUE_PATTERN = /^\d+(?:[pumrk]\d{1,2}|n\d)(?:ohms?|f|h)?$/;
+const RATED_CAPACITANCE_PATTERN = /^\d+[pnum]f\d+(?:k?v|$)/;
 const HALF_TYPED_WORD_PATTERN = / [^kωΩ]$/i;
 
 /**
@@ -37,7 +38,12 @@ export function createPartSearchFields({ brand, partNumber, description }) {
 function findPartNumberLikeWords(descriptionText) {
   return descriptionText
     .split(/[^a-z\d]+/)
-    .filter((word) => PART_NUMBER_LIKE_PATTERN.test(word) && !RKM_VALUE_PATTERN.test(word));
+    .filter(
+      (word) =>
+        PART_NUMBER_LIKE_PATTERN.test(word) &&
+        !RKM_VALUE_PATTERN.test(word) &&
+        !RATED_CAPACITANCE_PATTERN.test(word),
+    );
 }
 
 /**

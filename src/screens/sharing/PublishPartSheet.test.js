@@ -36,7 +36,7 @@ test('offline, Publish to cloud is disabled with a note', async () => {
 });
 
 test('the sheet offers no way out while the part is being published', async () => {
-  fakeApi.holdRequest({});
+  const request = fakeApi.holdRequest({});
   await pressButton('Publish to cloud');
   await pressButton('I accept');
   await pressButton('Publish');
@@ -45,4 +45,6 @@ test('the sheet offers no way out while the part is being published', async () =
   await pressButton('Close');
 
   expect(screen.getByText('Publish this part?')).toBeOnTheScreen();
+  request.release();
+  await screen.findByText(/^Published/);
 });

@@ -2,11 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useTheme } from '../../hooks/useTheme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TONES } from './tones';
+
+/** Below this width, `isActionBeside` would leave the text no room. */
+const MIN_WIDTH_FOR_SIDE_ACTION = 300;
 
 /** A notice within a screen. `action` is `{ label, disabled?, onPress }`, by default under the text. */
 export function Banner({
@@ -21,11 +25,13 @@ export function Banner({
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   useAnnouncement(tone === 'error' && (title || message));
+  const { width } = useScaledWindowSize();
+  const isBeside = isActionBeside && width >= MIN_WIDTH_FOR_SIDE_ACTION;
   const actionLink = action && (
     <Touchable
       disabled={action.disabled}
       onPress={action.onPress}
-      style={[styles.action, isActionBeside && styles.actionBeside]}
+      style={[styles.action, isBeside && styles.actionBeside]}
     >
       <Text variant="label" color={foreground} style={styles.actionLabel}>
         {action.label}
@@ -46,9 +52,9 @@ export function Banner({
             {message}
           </Text>
         )}
-        {!isActionBeside && actionLink}
+        {!isBeside && actionLink}
       </View>
-      {isActionBeside && actionLink}
+      {isBeside && actionLink}
     </View>
   );
 }

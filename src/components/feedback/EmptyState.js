@@ -36,7 +36,7 @@ export function EmptyState({ icon, illustration, title, message, action, style }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 8, paddingHorizontal: 24, paddingVertical: 36 },
-  compact: { paddingHorizontal: 12, paddingVertical: 12 },
+  compact: { paddingHorizontal: 12, paddingTop: 20, paddingBottom: 12 },
   text: { maxWidth: 320, textAlign: 'center' },
   title: { marginTop: 12 },
   action: { minWidth: 200, marginTop: 14 },

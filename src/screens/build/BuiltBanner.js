@@ -5,9 +5,6 @@ import { Banner } from '../../components/feedback/Banner';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useLatestBuild, useUndoBuild } from '../../hooks/useBuild';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
-
-const MIN_WIDTH_FOR_SIDE_ACTION = 360;
 
 /** Says that a project was built, and undoes its builds, the latest first. */
 export function BuiltBanner({ projectId }) {
@@ -16,7 +13,6 @@ export function BuiltBanner({ projectId }) {
   const { data: build } = useLatestBuild(projectId);
   const undoBuild = useUndoBuild();
   const [isConfirming, setIsConfirming] = useState(false);
-  const isWide = useScaledWindowSize().width >= MIN_WIDTH_FOR_SIDE_ACTION;
   if (!build) return null;
 
   const date = formatDate(build.createdAt);
@@ -24,7 +20,7 @@ export function BuiltBanner({ projectId }) {
   return (
     <>
       <Banner
-        isActionBeside={isWide}
+        isActionBeside
         tone="success"
         icon="checkmark-circle-outline"
         title={t('build.history.title', { count: build.totalBuildCount, date })}

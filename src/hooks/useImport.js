@@ -40,10 +40,8 @@ export function useApplyImport(projectId) {
 /** Takes the result of `useApplyImport`. */
 export function useUndoImport({ isPartsList }) {
   return useLocalMutation(
-    (services, result) =>
-      isPartsList
-        ? undoLineChanges(services, [result])
-        : undoImport(services.database, result.operationId),
+    ({ database }, result) =>
+      isPartsList ? undoLineChanges(database, [result]) : undoImport(database, result.operationId),
     INLINE_ERROR_OPTIONS,
   );
 }

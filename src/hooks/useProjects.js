@@ -67,5 +67,5 @@ export function useLinkLinesToParts() {
 
 /** Returns `showUndoSnackbar(message, lineChanges)`. */
 export function useLineUndoSnackbar() {
-  return useUndoSnackbar(undoLineChanges);
+  return useUndoSnackbar(({ database }, lineChanges) => undoLineChanges(database, lineChanges));
 }

@@ -53,7 +53,7 @@ export function restockPurchase({ database }, { purchase, partId, bin, quantity 
 export function undoRestock({ database }, { operationId, createdPartId, lineChanges }) {
   return database.transaction(async (transaction) => {
     await undoOperation(transaction, operationId);
-    await undoLineChanges({ database: transaction }, lineChanges);
+    await undoLineChanges(transaction, lineChanges);
     const part = createdPartId && (await getPart(transaction, createdPartId));
     const isUntouched = part?.totalQuantity === 0 && part.updatedAt === part.createdAt;
     if (isUntouched) await deletePartRows(transaction, [part.id]);

@@ -17,7 +17,7 @@ function serializeLines(lines) {
  *
  * @param {import('../database/projectLineRepository').LineChange[]} lineChanges
  */
-export function undoLineChanges({ database }, lineChanges) {
+export function undoLineChanges(database, lineChanges) {
   return database.transaction(async (transaction) => {
     for (const { projectId, previousLines, lines } of lineChanges) {
       const currentLines = await listProjectLines(transaction, projectId);

@@ -36,7 +36,7 @@ test('undoing a link separates the lines that it joined', async () => {
   const partIdsByLineId = new Map([[freeTextLine.id, partId]]);
   const lineChange = await linkLinesToParts(services.database, { projectId, partIdsByLineId });
 
-  await undoLineChanges(services, [lineChange]);
+  await undoLineChanges(services.database, [lineChange]);
 
   expect(await listLines()).toMatchObject(INITIAL_LINES);
 });
@@ -47,7 +47,7 @@ test('undoing an addition removes new lines and lowers raised ones', async () =>
     { description: 'Speaker', requiredQty: 1 },
   ]);
 
-  await undoLineChanges(services, [lineChange]);
+  await undoLineChanges(services.database, [lineChange]);
 
   expect(await listLines()).toMatchObject(INITIAL_LINES);
 });
@@ -56,7 +56,7 @@ test('undo is refused after a later change to the list', async () => {
   const lineChange = await addLines([{ description: 'Speaker', requiredQty: 1 }]);
   await addLines([{ partId, requiredQty: 1 }]);
 
-  await expect(undoLineChanges(services, [lineChange])).rejects.toMatchObject({
+  await expect(undoLineChanges(services.database, [lineChange])).rejects.toMatchObject({
     code: 'projects.undoConflict',
   });
 });

@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { hideSnackbar } from '../../src/stores/snackbarStore';
@@ -10,5 +10,5 @@ export async function renderApp({ services = createTestServices() } = {}) {
   hideSnackbar();
   render(<App services={services} />);
   await screen.findAllByRole('tab');
-  return { services, user: userEvent.setup() };
+  return { services };
 }

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../../dev/testing/renderApp';
+import { openTab, pressButton } from '../../dev/testing/screenActions';
 import { showSnackbar } from '../stores/snackbarStore';
 
 test('a snackbar is announced', async () => {
@@ -13,10 +14,10 @@ test('a snackbar is announced', async () => {
 });
 
 test('the error of a field is announced', async () => {
-  const { user } = await renderApp();
-  await user.press(await screen.findByText('Manual'));
+  await renderApp();
+  await pressButton(/^Manual/);
 
-  await user.press(await screen.findByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await screen.findByRole('alert');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -25,10 +26,10 @@ test('the error of a field is announced', async () => {
 });
 
 test('a sheet that opens takes the focus of the screen reader', async () => {
-  const { user } = await renderApp();
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await renderApp();
+  await openTab('Settings');
 
-  await user.press(await screen.findByText('Appearance'));
+  await pressButton(/^Appearance/);
 
   await waitFor(() =>
     expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(

@@ -16,7 +16,6 @@ async function changeAppState(state) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -25,7 +24,6 @@ beforeEach(() => {
 
 afterEach(() => {
   listeners.clear();
-  jest.useRealTimers();
 });
 
 test('on iOS openUrl resolves when the browser is dismissed', async () => {

@@ -4,10 +4,6 @@ import { shortLinkResolver } from './shortLinkResolver';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 test('the final URL is returned even when its status is an error', async () => {
   fetch.mockResolvedValue({ status: 503, url: 'https://www.amazon.com/dp/B01EV70C78' });
 
@@ -17,7 +13,6 @@ test('the final URL is returned even when its status is an error', async () => {
 });
 
 test('a request without a response is aborted after 10 seconds', async () => {
-  jest.useFakeTimers();
   fetch.mockReturnValue(new Promise(() => {}));
   shortLinkResolver.resolveUrl('https://a.co/d/abc');
 

@@ -5,6 +5,7 @@ import { addPart, getButton, getSheetButton, openTab } from './support/inventory
 import {
   addProjectWithPhotos,
   createUniqueName,
+  searchCloudList,
   searchLibrary,
   startFirstShare,
 } from './support/library';
@@ -139,7 +140,7 @@ test('a published part is copied from the cloud with its photo and no stock', as
 
   await openApp(secondPage);
   await getButton(secondPage, /^From cloud/).click();
-  await secondPage.getByRole('searchbox', { name: 'Search shared parts' }).fill(partNumber);
+  await searchCloudList(secondPage, 'Search shared parts', partNumber);
   const row = getButton(secondPage, new RegExp(`^${partNumber}`));
   await expect(row).toBeVisible();
   await expectNoAccessibilityViolations(secondPage);

@@ -26,9 +26,24 @@ export async function startFirstShare(page) {
   await getSheetButton(page, 'Share').click();
 }
 
+/** Waits for the results, since the previous ones stay on the screen, dimmed, until they arrive. */
+export async function searchCloudList(page, searchboxName, searchText) {
+  const isSearchResponse = (response) =>
+    new URL(response.url()).searchParams.get('q') === searchText;
+  await Promise.all([
+    page.waitForResponse(isSearchResponse),
+    page.getByRole('searchbox', { name: searchboxName }).fill(searchText),
+  ]);
+  await page
+    .locator('[aria-busy="true"]')
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'detached' });
+}
+
 /** Searches the Library tab, and returns the locator of the project's card. */
 export async function searchLibrary(page, title) {
   await openTab(page, 'Library');
-  await page.getByRole('searchbox', { name: 'Search projects or parts' }).fill(title);
+  await searchCloudList(page, 'Search projects or parts', title);
   return getButton(page, new RegExp(`^${title},`));
 }

@@ -2,8 +2,10 @@ import { useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useGetInputError } from '../../context/InputErrorContext';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { blockDoubleTap } from '../../stores/doubleTapStore';
+import { showSnackbar } from '../../stores/snackbarStore';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
@@ -36,11 +38,17 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const isRunningRef = useRef(false);
+  const getInputError = useGetInputError();
   const color = LABEL_COLORS[variant];
   const isInline = variant === 'outline' || variant === 'text';
 
   async function handlePress() {
     if (isLoading || isRunningRef.current) return;
+    const inputError = variant === 'primary' && getInputError();
+    if (inputError) {
+      showSnackbar(inputError);
+      return;
+    }
     isRunningRef.current = true;
     if (!isInline) blockDoubleTap();
     try {

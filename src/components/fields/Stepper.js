@@ -4,6 +4,7 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_QUANTITY } from '../../constants/limits';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useReportInputError } from '../../context/InputErrorContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { Touchable } from '../controls/Touchable';
@@ -15,7 +16,8 @@ const MAX_FONT_SCALE = 1.3;
 
 /**
  * A whole number that can be stepped or typed. Typed text takes effect with each keystroke; while
- * it is empty or out of range, the value is the one from before the typing.
+ * it is empty or out of range, the value is the one from before the typing. Text that is out of
+ * range stays on screen, and stops the main button.
  */
 export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY }) {
   const styles = useStyles();
@@ -32,16 +34,17 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
   }
 
   const isInRange = (text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
+  const isRefused = (text) => text !== '' && !isInRange(text);
   const text = draft?.text ?? String(value);
+  const rangeMessage = t('validation.numberRange', { min, max });
+  useReportInputError(isRefused(text) ? rangeMessage : null);
 
   function changeText(nextText) {
     const initialValue = draft?.initialValue ?? value;
     const nextValue = isInRange(nextText) ? Number(nextText) : initialValue;
     setDraft({ text: nextText, value: nextValue, initialValue });
     if (nextValue !== value) onChange(nextValue);
-    if (nextText !== '' && !isInRange(nextText)) {
-      showSnackbar(t('validation.numberRange', { min, max }));
-    }
+    if (isRefused(nextText)) showSnackbar(rangeMessage);
   }
 
   function renderStepButton(delta, icon, labelKey) {
@@ -70,7 +73,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QUANTITY })
         aria-label={label}
         value={text}
         onChangeText={changeText}
-        onBlur={() => setDraft(null)}
+        onBlur={() => setDraft(isRefused(text) ? draft : null)}
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus

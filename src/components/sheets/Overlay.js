@@ -3,6 +3,7 @@ import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { InputErrorScope } from '../../context/InputErrorContext';
 import { ThemeContext } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { blockDoubleTap } from '../../stores/doubleTapStore';
@@ -47,7 +48,9 @@ export function Overlay({ label, onClose, children }) {
         style={StyleSheet.absoluteFill}
       >
         <NavigationContext value={navigation}>
-          <ThemeContext value={theme}>{children}</ThemeContext>
+          <ThemeContext value={theme}>
+            <InputErrorScope>{children}</InputErrorScope>
+          </ThemeContext>
         </NavigationContext>
       </View>
     </Portal>

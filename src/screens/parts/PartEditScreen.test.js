@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, pasteText, pressButton } from '../../../dev/testing/screenActions';
+import { getInventoryCounts } from '../../database/partListRepository';
 
 let services;
 
@@ -28,6 +29,26 @@ test('a datasheet without a scheme shows its error on blur', async () => {
   await pasteText('Datasheet', 'bc547.pdf');
 
   expect(await screen.findByText('Start the link with http:// or https://')).toBeOnTheScreen();
+});
+
+test.each(['1000000', '-3', '0.5'])('the quantity %s keeps the form from saving', async (text) => {
+  await pasteText('Part number', 'BC547B');
+  await pasteText('Quantity in Unsorted', text);
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Use a whole number from 0 to 999,999')).toBeOnTheScreen();
+  expect(await getInventoryCounts(services.database)).toMatchObject({ partCount: 1 });
+});
+
+test('a corrected quantity is saved', async () => {
+  await pasteText('Part number', 'BC547B');
+  await pasteText('Quantity in Unsorted', '1000000');
+  await pasteText('Quantity in Unsorted', '100');
+
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('100 on hand')).toBeOnTheScreen();
 });
 
 test('a brand suggestion completes the brand', async () => {

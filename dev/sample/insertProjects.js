@@ -1,6 +1,6 @@
-import { listParts } from '../../src/database/partListRepository';
-import { saveProject } from '../../src/database/projectRepository';
-import { getPartTitle } from '../../src/domain/part';
+import { listParts } from '../../src/database/inventory/partListRepository';
+import { saveProject } from '../../src/database/projects/projectRepository';
+import { getPartTitle } from '../../src/domain/inventory/part';
 import { storePhoto } from '../../src/services/photos';
 import { drawCircuitBoard } from './circuitBoard';
 

@@ -1,7 +1,7 @@
-import { createBin } from '../../src/database/binRepository';
-import { ensureCategories } from '../../src/database/categoryRepository';
-import { getInventoryCounts } from '../../src/database/partListRepository';
-import { savePart } from '../../src/database/partRepository';
+import { createBin } from '../../src/database/inventory/binRepository';
+import { ensureCategories } from '../../src/database/inventory/categoryRepository';
+import { getInventoryCounts } from '../../src/database/inventory/partListRepository';
+import { savePart } from '../../src/database/inventory/partRepository';
 import { insertSampleProjects } from './insertProjects';
 import { SAMPLE_BIN_NOTES, SAMPLE_DATASHEET_URLS, SAMPLE_PARTS } from './workshopParts';
 import { SAMPLE_PROJECTS } from './workshopProjects';

@@ -1,4 +1,4 @@
-import { listPartIds } from '../../src/database/partListRepository';
+import { listPartIds } from '../../src/database/inventory/partListRepository';
 import { summarizePlan } from '../../src/domain/csv/importPlanner';
 import { findAmbiguousQuantity } from '../../src/domain/csv/importSettings';
 import { i18n } from '../../src/i18n/i18n';

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { saveProject } from '../../src/database/projectRepository';
+import { saveProject } from '../../src/database/projects/projectRepository';
 import { PHOTO_DIRECTORY } from '../../src/domain/photoPath';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { inspectBackup } from '../../src/services/backup/inspectBackup';

@@ -1,8 +1,8 @@
 import { forEachExportPart } from '../../src/database/exportRepository';
 import { createImportDraft, hasIdentityColumn } from '../../src/domain/csv/importSettings';
 import { DomainError } from '../../src/domain/DomainError';
-import { importParts } from '../../src/services/importParts';
-import { planImport, readImportFile } from '../../src/services/planImport';
+import { importParts } from '../../src/services/import/importParts';
+import { planImport, readImportFile } from '../../src/services/import/planImport';
 import { DEFAULT_BIN } from './inventory';
 
 /**

@@ -1,7 +1,7 @@
-import { ensureBins } from '../../src/database/binRepository';
-import { ensureCategories } from '../../src/database/categoryRepository';
+import { ensureBins } from '../../src/database/inventory/binRepository';
+import { ensureCategories } from '../../src/database/inventory/categoryRepository';
+import { getPart, savePart } from '../../src/database/inventory/partRepository';
 import { openDatabase } from '../../src/database/openDatabase';
-import { getPart, savePart } from '../../src/database/partRepository';
 import { createTestServices } from './createTestServices';
 
 /** The BinChoice of the default bin, before it exists. */

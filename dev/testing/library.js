@@ -1,4 +1,4 @@
-import { getProject, saveProject } from '../../src/database/projectRepository';
+import { getProject, saveProject } from '../../src/database/projects/projectRepository';
 import { startServices } from '../../src/services/startServices';
 import { createTestServices } from './createTestServices';
 import { createPhoto } from './photos';

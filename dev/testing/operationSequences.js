@@ -1,22 +1,26 @@
 import fc from 'fast-check';
 
-import { deleteBin } from '../../src/database/binRepository';
-import { getProjectToBuild, recordBuild, undoBuild } from '../../src/database/buildRepository';
-import { deleteCategory } from '../../src/database/categoryRepository';
-import { getPart, savePart } from '../../src/database/partRepository';
-import { saveProject } from '../../src/database/projectRepository';
+import { deleteBin } from '../../src/database/inventory/binRepository';
+import { deleteCategory } from '../../src/database/inventory/categoryRepository';
+import { getPart, savePart } from '../../src/database/inventory/partRepository';
+import {
+  getProjectToBuild,
+  recordBuild,
+  undoBuild,
+} from '../../src/database/projects/buildRepository';
+import { saveProject } from '../../src/database/projects/projectRepository';
 import {
   adjustStock,
   movePartsToBin,
   moveStock,
   undoOperation,
-} from '../../src/database/stockOperations';
-import { planBuild } from '../../src/domain/build';
+} from '../../src/database/stock/stockOperations';
 import { DomainError } from '../../src/domain/DomainError';
+import { planBuild } from '../../src/domain/projects/build';
+import { undoImport } from '../../src/services/import/undoImport';
 import { deleteParts, mergeParts } from '../../src/services/parts';
 import { deleteProject } from '../../src/services/projects';
 import { addBag, undoBag } from '../../src/services/scanning';
-import { undoImport } from '../../src/services/undoImport';
 import { importCsv } from './importCsv';
 import { createPart, DEFAULT_BIN, getBinId } from './inventory';
 import { createPhoto } from './photos';

@@ -1,9 +1,9 @@
 import { BACKUP_TABLES } from '../domain/backup/tables';
 import { insertRows } from './batch';
-import { insertBins } from './binRepository';
-import { insertCategories } from './categoryRepository';
-import { insertParts } from './partRepository';
-import { createProjectSearchText } from './projectRepository';
+import { insertBins } from './inventory/binRepository';
+import { insertCategories } from './inventory/categoryRepository';
+import { insertParts } from './inventory/partRepository';
+import { createProjectSearchText } from './projects/projectRepository';
 
 /** Tables that belong to one install. A backup leaves them out, and a restore empties them. */
 export const EXCLUDED_TABLES = ['uploaded_photo', 'pending_preferences'];

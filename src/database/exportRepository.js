@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../domain/collections';
 import { BATCH_SIZE, JSON_LIST } from './batch';
-import { JOIN_CATEGORY } from './partRepository';
+import { JOIN_CATEGORY } from './inventory/partRepository';
 
 // One JSON value per batch crosses from SQLite to JavaScript much faster than one row per part.
 const SELECT_BATCH = `

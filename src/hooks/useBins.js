@@ -9,7 +9,7 @@ import {
   getUnsortedBin,
   listBins,
   updateBin,
-} from '../database/binRepository';
+} from '../database/inventory/binRepository';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 
 export function useBinList(searchText = '') {

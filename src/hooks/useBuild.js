@@ -7,7 +7,7 @@ import {
   getProjectToBuild,
   recordBuild,
   undoBuild,
-} from '../database/buildRepository';
+} from '../database/projects/buildRepository';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 import { useUndoSnackbar } from './useStock';

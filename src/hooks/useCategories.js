@@ -6,7 +6,7 @@ import {
   getCategory,
   listCategories,
   updateCategory,
-} from '../database/categoryRepository';
+} from '../database/inventory/categoryRepository';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 
 export function useCategoryList(searchText = '') {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { createImportDraft } from '../domain/csv/importSettings';
-import { importParts } from '../services/importParts';
-import { importPartsList } from '../services/importPartsList';
-import { planImport, readImportFile } from '../services/planImport';
-import { undoImport } from '../services/undoImport';
+import { importParts } from '../services/import/importParts';
+import { importPartsList } from '../services/import/importPartsList';
+import { planImport, readImportFile } from '../services/import/planImport';
+import { undoImport } from '../services/import/undoImport';
 import { undoLineChanges } from '../services/undoLineChanges';
 import { INLINE_ERROR_OPTIONS, useLocalMutation, useTask } from './useLocalData';
 

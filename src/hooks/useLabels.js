@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { guessPaperName } from '../domain/labelLayout';
+import { guessPaperName } from '../domain/labels/labelLayout';
 import { printLabels } from '../services/printLabels';
 import { usePreferences } from '../stores/preferencesStore';
 import { useAbortSignal } from './useAbortSignal';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ignoreNotFound } from '../api/errors';
 import { useServices } from '../context/ServicesContext';
-import { findLocalProject } from '../database/shareRepository';
-import { filterCloudProjects } from '../domain/cloudContent';
+import { findLocalProject } from '../database/projects/shareRepository';
 import { splitIntoBatches } from '../domain/collections';
-import { copyCloudPart } from '../services/cloudParts';
-import { downloadProject } from '../services/downloadProject';
-import { loadCachedPage, saveCachedPage } from '../services/libraryCache';
-import { matchCloudParts, matchCloudProjects } from '../services/libraryStock';
+import { filterCloudProjects } from '../domain/library/cloudContent';
+import { copyCloudPart } from '../services/library/cloudParts';
+import { downloadProject } from '../services/library/downloadProject';
+import { loadCachedPage, saveCachedPage } from '../services/library/libraryCache';
+import { matchCloudParts, matchCloudProjects } from '../services/library/libraryStock';
 import { useAbortSignal } from './useAbortSignal';
 import {
   useCloudList,

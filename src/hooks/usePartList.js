@@ -5,7 +5,7 @@ import {
   getPartFacets,
   listPartIds,
   listParts,
-} from '../database/partListRepository';
+} from '../database/inventory/partListRepository';
 import { useLocalPagedQuery, useLocalQuery, useTask } from './useLocalData';
 
 export function usePartList({ filter, sort }) {

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { getDeletionImpact } from '../database/partDeletionRepository';
-import { getPart, listBrands, setPartsCategory } from '../database/partRepository';
+import { getDeletionImpact } from '../database/inventory/partDeletionRepository';
+import { getPart, listBrands, setPartsCategory } from '../database/inventory/partRepository';
 import { deleteParts, mergeParts, savePartForm } from '../services/parts';
 import { useLocalMutation, useLocalQuery } from './useLocalData';
 

@@ -1,12 +1,16 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { linkLinesToParts } from '../database/projectLineRepository';
+import { linkLinesToParts } from '../database/projects/projectLineRepository';
 import {
   getProjectCounts,
   listProjects,
   listProjectsUsingPart,
-} from '../database/projectListRepository';
-import { getProject, saveProject, setProjectOnShoppingList } from '../database/projectRepository';
+} from '../database/projects/projectListRepository';
+import {
+  getProject,
+  saveProject,
+  setProjectOnShoppingList,
+} from '../database/projects/projectRepository';
 import { deleteProject, duplicateProject, getProjectWithMatches } from '../services/projects';
 import { undoLineChanges } from '../services/undoLineChanges';
 import { useLocalMutation, useLocalPagedQuery, useLocalQuery } from './useLocalData';

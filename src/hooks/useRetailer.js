@@ -1,5 +1,9 @@
 import { useServices } from '../context/ServicesContext';
-import { createListingUrl, createSearchUrl, guessRetailerRegion } from '../domain/retailerUrls';
+import {
+  createListingUrl,
+  createSearchUrl,
+  guessRetailerRegion,
+} from '../domain/buying/retailerUrls';
 import { lookUpRetailerLink } from '../services/lookUpRetailerLink';
 import { usePreferences } from '../stores/preferencesStore';
 import { showRestockSheet } from '../stores/restockStore';

@@ -2,11 +2,11 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
-import { markLocal } from '../database/shareRepository';
-import { publishPart, removeCloudPart } from '../services/cloudParts';
-import { shareProject } from '../services/shareProject';
-import { getShareStatus } from '../services/shareStatus';
-import { removeCloudProject, unshareProject } from '../services/unshareProject';
+import { markLocal } from '../database/projects/shareRepository';
+import { publishPart, removeCloudPart } from '../services/library/cloudParts';
+import { shareProject } from '../services/library/shareProject';
+import { getShareStatus } from '../services/library/shareStatus';
+import { removeCloudProject, unshareProject } from '../services/library/unshareProject';
 import { setShareAttempt } from '../stores/shareAttemptStore';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useCloudList, useCloudMutation, useRemoveFromCloudLists } from './useCloudData';

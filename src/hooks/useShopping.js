@@ -5,7 +5,7 @@ import {
   getShoppingSummary,
   listShoppingItems,
   listShoppingProjects,
-} from '../database/shoppingRepository';
+} from '../database/projects/shoppingRepository';
 import { findRestockTarget, restockPurchase, undoRestock } from '../services/restock';
 import { shareShoppingList } from '../services/shareShoppingList';
 import { useLocalMutation, useLocalPagedQuery, useLocalQuery, useTask } from './useLocalData';

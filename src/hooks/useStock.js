@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { listStockHistory } from '../database/stockHistoryRepository';
-import { adjustStock, movePartsToBin, moveStock, undoOperation } from '../database/stockOperations';
+import { listStockHistory } from '../database/stock/stockHistoryRepository';
+import {
+  adjustStock,
+  movePartsToBin,
+  moveStock,
+  undoOperation,
+} from '../database/stock/stockOperations';
 import { addStock } from '../services/restock';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useLocalMutation, useLocalPagedQuery, useTask } from './useLocalData';

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { parseBarcode } from '../domain/barcode';
+import { parseBarcode } from '../domain/scan/barcode';
 import { useFindLabeledBin } from '../hooks/useScan';
 import { ROUTES } from './routes';
 

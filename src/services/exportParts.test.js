@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
 import { openTestServices } from '../../dev/testing/inventory';
-import { listPartIds } from '../database/partListRepository';
+import { listPartIds } from '../database/inventory/partListRepository';
 import { i18n, setLanguage } from '../i18n/i18n';
 import { exportParts } from './exportParts';
 

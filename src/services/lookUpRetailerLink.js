@@ -1,6 +1,6 @@
-import { findPartIdByProductId } from '../database/partRepository';
+import { findPartIdByProductId } from '../database/inventory/partRepository';
+import { findShortLink, parseRetailerLink } from '../domain/buying/retailerLink';
 import { DomainError } from '../domain/DomainError';
-import { findShortLink, parseRetailerLink } from '../domain/retailerLink';
 
 /**
  * Reads a pasted product link. Only an Amazon short link causes a network request.

@@ -1,10 +1,10 @@
-import { resolveBinId } from '../database/binRepository';
-import { ensureCategories } from '../database/categoryRepository';
-import { deletePartRows } from '../database/partDeletionRepository';
-import { mergePartRows } from '../database/partMergeRepository';
-import { getPart, loadPartIndex, savePart } from '../database/partRepository';
-import { findMatchingPart, getMatchedParts } from '../domain/matching';
-import { applyFormEdits, createFormValues } from '../domain/partForm';
+import { resolveBinId } from '../database/inventory/binRepository';
+import { ensureCategories } from '../database/inventory/categoryRepository';
+import { deletePartRows } from '../database/inventory/partDeletionRepository';
+import { mergePartRows } from '../database/inventory/partMergeRepository';
+import { getPart, loadPartIndex, savePart } from '../database/inventory/partRepository';
+import { findMatchingPart, getMatchedParts } from '../domain/inventory/matching';
+import { applyFormEdits, createFormValues } from '../domain/inventory/partForm';
 import { deleteUnusedPhotos } from './photos';
 
 /**

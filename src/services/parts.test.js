@@ -5,13 +5,13 @@ import {
   getStockByBinName,
   openTestServices,
 } from '../../dev/testing/inventory';
-import { deleteBin, listBins } from '../database/binRepository';
-import { deleteCategory } from '../database/categoryRepository';
-import { getPart } from '../database/partRepository';
-import { getProject, saveProject } from '../database/projectRepository';
-import { listStockHistory } from '../database/stockHistoryRepository';
-import { adjustStock } from '../database/stockOperations';
-import { createFormValues } from '../domain/partForm';
+import { deleteBin, listBins } from '../database/inventory/binRepository';
+import { deleteCategory } from '../database/inventory/categoryRepository';
+import { getPart } from '../database/inventory/partRepository';
+import { getProject, saveProject } from '../database/projects/projectRepository';
+import { listStockHistory } from '../database/stock/stockHistoryRepository';
+import { adjustStock } from '../database/stock/stockOperations';
+import { createFormValues } from '../domain/inventory/partForm';
 import { mergeParts, savePartForm } from './parts';
 
 const FORM_VALUES = {

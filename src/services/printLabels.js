@@ -1,4 +1,4 @@
-import { createLabelHtml, createSheetHtml } from '../domain/labelSheet';
+import { createLabelHtml, createSheetHtml } from '../domain/labels/labelSheet';
 import { createThrottledYield } from './yieldToEventLoop';
 
 /**

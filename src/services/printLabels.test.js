@@ -1,5 +1,5 @@
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { PAPERS } from '../domain/labelLayout';
+import { PAPERS } from '../domain/labels/labelLayout';
 import { printLabels } from './printLabels';
 
 const createBins = (length) =>

@@ -1,7 +1,7 @@
 import { MAX_PROJECT_TITLE_LENGTH } from '../constants/limits';
-import { loadPartIndex } from '../database/partRepository';
-import { deleteProjectRow, getProject, saveProject } from '../database/projectRepository';
-import { findMatchingPart } from '../domain/matching';
+import { loadPartIndex } from '../database/inventory/partRepository';
+import { deleteProjectRow, getProject, saveProject } from '../database/projects/projectRepository';
+import { findMatchingPart } from '../domain/inventory/matching';
 import { truncateText } from '../domain/text';
 import { deleteUnusedPhotos } from './photos';
 

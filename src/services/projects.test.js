@@ -1,6 +1,6 @@
 import { createPart, openTestServices } from '../../dev/testing/inventory';
 import { createPhoto } from '../../dev/testing/photos';
-import { getProject, saveProject } from '../database/projectRepository';
+import { getProject, saveProject } from '../database/projects/projectRepository';
 import { deleteProject, duplicateProject, getProjectWithMatches } from './projects';
 
 let services;

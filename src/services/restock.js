@@ -1,10 +1,10 @@
-import { resolveBinId } from '../database/binRepository';
-import { deletePartRows } from '../database/partDeletionRepository';
-import { getPart, loadPartIndex, savePart } from '../database/partRepository';
-import { linkProjectLines } from '../database/projectLineRepository';
-import { undoOperation } from '../database/stockOperations';
-import { recordOperation } from '../database/stockRepository';
-import { findMatchingPart, getMatchedParts } from '../domain/matching';
+import { resolveBinId } from '../database/inventory/binRepository';
+import { deletePartRows } from '../database/inventory/partDeletionRepository';
+import { getPart, loadPartIndex, savePart } from '../database/inventory/partRepository';
+import { linkProjectLines } from '../database/projects/projectLineRepository';
+import { undoOperation } from '../database/stock/stockOperations';
+import { recordOperation } from '../database/stock/stockRepository';
+import { findMatchingPart, getMatchedParts } from '../domain/inventory/matching';
 import { undoLineChanges } from './undoLineChanges';
 
 /**

@@ -4,10 +4,10 @@ import {
   getStockByBinName,
   openTestServices,
 } from '../../dev/testing/inventory';
-import { getInventoryCounts } from '../database/partListRepository';
-import { listProjectLines } from '../database/projectLineRepository';
-import { saveProject } from '../database/projectRepository';
-import { listShoppingItems } from '../database/shoppingRepository';
+import { getInventoryCounts } from '../database/inventory/partListRepository';
+import { listProjectLines } from '../database/projects/projectLineRepository';
+import { saveProject } from '../database/projects/projectRepository';
+import { listShoppingItems } from '../database/projects/shoppingRepository';
 import { findRestockTarget, restockPurchase, undoRestock } from './restock';
 
 const TIMER_LINE = { brand: 'TI', partNumber: 'NE555P', description: 'Timer', requiredQty: 2 };

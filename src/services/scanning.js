@@ -1,11 +1,11 @@
-import { getBin, getUnsortedBin, resolveBinId } from '../database/binRepository';
-import { deleteCreatedParts } from '../database/partDeletionRepository';
-import { getPart, loadPartIndex, savePart } from '../database/partRepository';
-import { listUnsortedMovements } from '../database/stockHistoryRepository';
-import { undoOperation } from '../database/stockOperations';
-import { recordOperation } from '../database/stockRepository';
-import { calculateUnsortedImportQuantity, matchBagLabel } from '../domain/bagIntake';
+import { getBin, getUnsortedBin, resolveBinId } from '../database/inventory/binRepository';
+import { deleteCreatedParts } from '../database/inventory/partDeletionRepository';
+import { getPart, loadPartIndex, savePart } from '../database/inventory/partRepository';
+import { listUnsortedMovements } from '../database/stock/stockHistoryRepository';
+import { undoOperation } from '../database/stock/stockOperations';
+import { recordOperation } from '../database/stock/stockRepository';
 import { DomainError } from '../domain/DomainError';
+import { calculateUnsortedImportQuantity, matchBagLabel } from '../domain/scan/bagIntake';
 
 /**
  * What the inventory knows about a bag.

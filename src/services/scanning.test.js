@@ -1,7 +1,7 @@
 import { importCsv, listImportedParts } from '../../dev/testing/importCsv';
 import { createPart, DEFAULT_BIN, openTestServices } from '../../dev/testing/inventory';
-import { createBin, deleteBin } from '../database/binRepository';
-import { listStockHistory } from '../database/stockHistoryRepository';
+import { createBin, deleteBin } from '../database/inventory/binRepository';
+import { listStockHistory } from '../database/stock/stockHistoryRepository';
 import { addBag, lookUpBag, undoBag } from './scanning';
 
 const label = { brand: 'TI', partNumber: 'NE555P' };

@@ -1,7 +1,7 @@
-import { listShoppingItems } from '../database/shoppingRepository';
+import { listShoppingItems } from '../database/projects/shoppingRepository';
+import { getShoppingSection } from '../domain/buying/shopping';
 import { groupBy } from '../domain/collections';
-import { getPartName, getPartSubtitle } from '../domain/part';
-import { getShoppingSection } from '../domain/shopping';
+import { getPartName, getPartSubtitle } from '../domain/inventory/part';
 
 const READ_PAGE_SIZE = 2_000;
 

@@ -1,8 +1,8 @@
 import { createLibraryApi } from '../api/libraryApi';
 import { openDatabase } from '../database/openDatabase';
-import { markInterruptedSharesFailed } from '../database/shareRepository';
+import { markInterruptedSharesFailed } from '../database/projects/shareRepository';
 import { deleteUnreferencedUploads } from '../database/uploadedPhotoRepository';
-import { getInstallId } from './installIdentity';
+import { getInstallId } from './library/installIdentity';
 import { deleteOrphanedPhotos } from './photos';
 
 /** Opens the database and repairs what a killed app left. Adds `database` and `api`. */

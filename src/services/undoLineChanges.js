@@ -1,4 +1,4 @@
-import { listProjectLines, replaceProjectLines } from '../database/projectLineRepository';
+import { listProjectLines, replaceProjectLines } from '../database/projects/projectLineRepository';
 import { DomainError } from '../domain/DomainError';
 
 /** Leaves out a linked line's texts and stock, which belong to its part. */
@@ -15,7 +15,7 @@ function serializeLines(lines) {
 /**
  * Puts parts lists back as they were, or refuses whole if one was changed again since.
  *
- * @param {import('../database/projectLineRepository').LineChange[]} lineChanges
+ * @param {import('../database/projects/projectLineRepository').LineChange[]} lineChanges
  */
 export function undoLineChanges(database, lineChanges) {
   return database.transaction(async (transaction) => {

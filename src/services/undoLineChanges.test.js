@@ -3,8 +3,8 @@ import {
   addProjectLines,
   linkLinesToParts,
   listProjectLines,
-} from '../database/projectLineRepository';
-import { saveProject } from '../database/projectRepository';
+} from '../database/projects/projectLineRepository';
+import { saveProject } from '../database/projects/projectRepository';
 import { undoLineChanges } from './undoLineChanges';
 
 let services;

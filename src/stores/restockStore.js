@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** Lives outside the row that asked, which may be recycled or gone when the user returns. */
 export const useRestockStore = create(() => ({ request: null }));
 
-/** @param {object} purchase A Purchase; see domain/shopping.js. */
+/** @param {object} purchase A Purchase; see domain/buying/shopping.js. */
 export function showRestockSheet(purchase, { isAfterVisit = false } = {}) {
   useRestockStore.setState({ request: { purchase, isAfterVisit } });
 }

@@ -1,4 +1,4 @@
-import { suggestCategoryAppearance } from '../../domain/categoryAppearance';
+import { suggestCategoryAppearance } from '../../domain/inventory/categoryAppearance';
 import { usePhotoUrlResolver } from '../../hooks/useLibrary';
 import { CategoryTile, getTileShape } from '../parts/CategoryTile';
 import { Photo } from '../photos/Photo';

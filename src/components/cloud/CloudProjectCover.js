@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { suggestCategoryAppearance } from '../../domain/categoryAppearance';
+import { suggestCategoryAppearance } from '../../domain/inventory/categoryAppearance';
 import { usePhotoUrlResolver } from '../../hooks/useLibrary';
 import { CategoryTile } from '../parts/CategoryTile';
 import { Photo } from '../photos/Photo';

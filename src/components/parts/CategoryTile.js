@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 
-import { DEFAULT_APPEARANCE } from '../../domain/categoryAppearance';
+import { DEFAULT_APPEARANCE } from '../../domain/inventory/categoryAppearance';
 import { useTheme } from '../../hooks/useTheme';
 
 /** A category's icon on a tint of its colour. Without either, the look of no category. */

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPartSubtitle, getPartTitle, getStockLevel } from '../../domain/part';
+import { getPartSubtitle, getPartTitle, getStockLevel } from '../../domain/inventory/part';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CheckMark } from '../controls/CheckMark';

@@ -1,4 +1,4 @@
-import { getPartSubtitle } from '../../domain/part';
+import { getPartSubtitle } from '../../domain/inventory/part';
 import { Text } from '../Text';
 
 /** The description under a part's title, unless it is the title. Other props go to Text. */

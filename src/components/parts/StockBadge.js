@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getStockLevel } from '../../domain/part';
+import { getStockLevel } from '../../domain/inventory/part';
 import { Badge } from '../feedback/Badge';
 
 /** Low or Out, and nothing for a part with enough on hand. */

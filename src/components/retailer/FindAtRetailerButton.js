@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { useRetailerVisit } from '../../hooks/useRetailer';
 import { Button } from '../controls/Button';
 
-/** `purchase` is a Purchase; see domain/shopping.js. Other props go to the Button. */
+/** `purchase` is a Purchase; see domain/buying/shopping.js. Other props go to the Button. */
 export function FindAtRetailerButton({ purchase, ...props }) {
   const { t } = useTranslation();
   const { openSearch } = useRetailerVisit();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getRetailerHost } from '../../domain/retailerUrls';
+import { getRetailerHost } from '../../domain/buying/retailerUrls';
 import { RowCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 

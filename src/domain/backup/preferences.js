@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { PAPERS } from '../labelLayout';
-import { PART_SORT_FIELDS } from '../part';
-import { RETAILER_REGIONS } from '../retailerUrls';
+import { RETAILER_REGIONS } from '../buying/retailerUrls';
+import { PART_SORT_FIELDS } from '../inventory/part';
+import { PAPERS } from '../labels/labelLayout';
 
 const PREFERENCE_SCHEMAS = {
   appearance: z.enum(['system', 'light', 'dark']),

@@ -1,5 +1,5 @@
-import { addToPartIndex, findMatchingPart } from '../matching';
-import { getFieldsToFill } from '../part';
+import { addToPartIndex, findMatchingPart } from '../inventory/matching';
+import { getFieldsToFill } from '../inventory/part';
 
 /**
  * @typedef {object} ImportPlan

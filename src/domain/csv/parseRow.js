@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_QUANTITY } from '../../constants/limits';
 import { sumBy } from '../collections';
-import { partSchema } from '../part';
+import { partSchema } from '../inventory/part';
 import { parseBinList } from './binList';
 import { createDescriptionReader } from './cells';
 import { classifyHeader } from './classifyHeader';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/sheets/FormSheet';
-import { binSchema } from '../../domain/bin';
+import { binSchema } from '../../domain/inventory/bin';
 import { useSaveBin } from '../../hooks/useBins';
 import { useNameErrorHandler } from '../../hooks/useNameErrorHandler';
 

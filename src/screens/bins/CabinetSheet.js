@@ -10,7 +10,7 @@ import {
   MAX_CABINET_COLUMN_COUNT,
   MAX_CABINET_NAME_LENGTH,
   MAX_CABINET_ROW_COUNT,
-} from '../../domain/bin';
+} from '../../domain/inventory/bin';
 import { useCreateBins } from '../../hooks/useBins';
 import { showSnackbar } from '../../stores/snackbarStore';
 

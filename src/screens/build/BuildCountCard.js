@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StepperField } from '../../components/fields/StepperField';
 import { Card } from '../../components/layout/Card';
-import { calculateBuildableCount, MAX_BUILD_COUNT } from '../../domain/build';
+import { calculateBuildableCount, MAX_BUILD_COUNT } from '../../domain/projects/build';
 
 export function BuildCountCard({ lines, value, onChange }) {
   const { t } = useTranslation();

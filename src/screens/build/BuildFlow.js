@@ -10,7 +10,7 @@ import { Footer } from '../../components/layout/Footer';
 import { LeaveGuard } from '../../components/sheets/LeaveGuard';
 import { GUTTER } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
-import { planBuild } from '../../domain/build';
+import { planBuild } from '../../domain/projects/build';
 import { useRecordBuild } from '../../hooks/useBuild';
 import { BuildCountCard } from './BuildCountCard';
 import { BuildStep } from './BuildStep';

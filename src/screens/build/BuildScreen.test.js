@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createPart, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
-import { saveProject } from '../../database/projectRepository';
+import { saveProject } from '../../database/projects/projectRepository';
 
 let services;
 let partId;

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { SectionList } from '../../components/layout/SectionList';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { Text } from '../../components/Text';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ShortfallBanner } from './ShortfallBanner';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 
 /** Keeps the pick list in view. The sheet that finishes the build names every short line. */
 const MAX_NAMED_LINE_COUNT = 3;

@@ -9,7 +9,7 @@ import {
   CATEGORY_COLORS,
   CATEGORY_ICONS,
   suggestCategoryAppearance,
-} from '../../domain/categoryAppearance';
+} from '../../domain/inventory/categoryAppearance';
 import { nameSchema } from '../../domain/validation';
 import { useSaveCategory } from '../../hooks/useCategories';
 import { useNameErrorHandler } from '../../hooks/useNameErrorHandler';

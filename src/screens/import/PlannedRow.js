@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { getPartName, getPartSubtitle } from '../../domain/part';
+import { getPartName, getPartSubtitle } from '../../domain/inventory/part';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 

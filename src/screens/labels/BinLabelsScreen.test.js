@@ -10,7 +10,7 @@ import {
   pressCheckbox,
   pressRadio,
 } from '../../../dev/testing/screenActions';
-import { ensureBins } from '../../database/binRepository';
+import { ensureBins } from '../../database/inventory/binRepository';
 
 let services;
 

@@ -12,7 +12,7 @@ import { FieldScrollView } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { describeBin } from '../../components/parts/binTexts';
 import { GUTTER } from '../../constants/theme';
-import { PAPERS } from '../../domain/labelLayout';
+import { PAPERS } from '../../domain/labels/labelLayout';
 import { useBinList } from '../../hooks/useBins';
 import { usePaperName } from '../../hooks/useLabels';
 import { PrintFooter } from './PrintFooter';

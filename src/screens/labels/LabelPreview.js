@@ -4,9 +4,13 @@ import { Text as NativeText, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { LABEL_COLORS, RADII } from '../../constants/theme';
-import { createBinLink } from '../../domain/barcode';
-import { calculateNameFontSize, NAME_LINE_HEIGHT, NAME_PADDING } from '../../domain/labelLayout';
-import { createQrShape } from '../../domain/qrCode';
+import {
+  calculateNameFontSize,
+  NAME_LINE_HEIGHT,
+  NAME_PADDING,
+} from '../../domain/labels/labelLayout';
+import { createQrShape } from '../../domain/labels/qrCode';
+import { createBinLink } from '../../domain/scan/barcode';
 import { createStylesHook } from '../../hooks/useTheme';
 
 const LABEL_WIDTH = 220;

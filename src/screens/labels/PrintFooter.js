@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Footer } from '../../components/layout/Footer';
-import { countLabelsPerPage } from '../../domain/labelLayout';
+import { countLabelsPerPage } from '../../domain/labels/labelLayout';
 import { usePrintLabels } from '../../hooks/useLabels';
 
 export function PrintFooter({ bins, paper, skippedCount }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { StepperField } from '../../components/fields/StepperField';
 import { Text } from '../../components/Text';
-import { countLabelsPerPage, PAPERS } from '../../domain/labelLayout';
+import { countLabelsPerPage, PAPERS } from '../../domain/labels/labelLayout';
 import { setPreferences } from '../../stores/preferencesStore';
 import { LabelPreview } from './LabelPreview';
 

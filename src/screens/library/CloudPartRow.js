@@ -7,7 +7,7 @@ import { Badge } from '../../components/feedback/Badge';
 import { ListRow } from '../../components/layout/ListRow';
 import { PartSubtitle } from '../../components/parts/PartSubtitle';
 import { Text } from '../../components/Text';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { joinDetails } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 

@@ -9,7 +9,7 @@ import { SearchField } from '../../components/fields/SearchField';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../constants/theme';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { useCloudPartList, useCopyCloudPart, useMatchedParts } from '../../hooks/useLibrary';
 import { ROUTES } from '../../navigation/routes';
 import { showSnackbar } from '../../stores/snackbarStore';

@@ -5,8 +5,8 @@ import { createPart } from '../../../dev/testing/inventory';
 import { startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
-import { listPartIds } from '../../database/partListRepository';
-import { getPart } from '../../database/partRepository';
+import { listPartIds } from '../../database/inventory/partListRepository';
+import { getPart } from '../../database/inventory/partRepository';
 
 let fakeApi;
 let services;

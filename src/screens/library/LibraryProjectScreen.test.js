@@ -11,7 +11,7 @@ import {
   pressButton,
   pressRadio,
 } from '../../../dev/testing/screenActions';
-import { downloadProject } from '../../services/downloadProject';
+import { downloadProject } from '../../services/library/downloadProject';
 
 let fakeApi;
 let services;

@@ -1,4 +1,4 @@
-import { calculateReadiness } from '../../domain/shortfall';
+import { calculateReadiness } from '../../domain/projects/shortfall';
 
 /** The label and tone for how many of a cloud project's matched lines the inventory covers. */
 export function describeCoverage(t, lines) {

@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { PartPickerSheet } from '../../components/sheets/PartPickerSheet';
-import { createDuplicateDraft, getPartTitle } from '../../domain/part';
+import { createDuplicateDraft, getPartTitle } from '../../domain/inventory/part';
 import { usePart } from '../../hooks/useParts';
 import { ROUTES } from '../../navigation/routes';
 import { DeletedPartState } from './DeletedPartState';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { createFormValues, createNewFormValues } from '../../domain/partForm';
+import { createFormValues, createNewFormValues } from '../../domain/inventory/partForm';
 import { usePartToEdit } from '../../hooks/useParts';
 import { DeletedPartState } from './DeletedPartState';
 import { PartForm } from './edit/PartForm';

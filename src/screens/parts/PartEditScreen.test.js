@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, pasteText, pressButton } from '../../../dev/testing/screenActions';
-import { getInventoryCounts } from '../../database/partListRepository';
+import { getInventoryCounts } from '../../database/inventory/partListRepository';
 
 let services;
 

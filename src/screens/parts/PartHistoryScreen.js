@@ -6,7 +6,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Header } from '../../components/layout/Header';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { usePart } from '../../hooks/useParts';
 import { useStockHistory } from '../../hooks/useStock';
 import { HistoryRow } from './HistoryRow';

@@ -10,7 +10,7 @@ import {
   pressButton,
   pressRadio,
 } from '../../../dev/testing/screenActions';
-import { getProject, saveProject } from '../../database/projectRepository';
+import { getProject, saveProject } from '../../database/projects/projectRepository';
 
 let services;
 let projectId;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, openTab, pasteText, pressButton } from '../../../dev/testing/screenActions';
-import { saveProject } from '../../database/projectRepository';
+import { saveProject } from '../../database/projects/projectRepository';
 
 async function renderTwoProjects() {
   const services = await openTestServices();

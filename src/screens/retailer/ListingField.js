@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { ListingCard } from '../../components/retailer/ListingCard';
-import { getListing } from '../../domain/retailerUrls';
+import { getListing } from '../../domain/buying/retailerUrls';
 
 /** The retailer reference in the part form. It can be removed, not typed. */
 export function ListingField({ form }) {

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Text } from '../../components/Text';
 import { MAX_QUANTITY } from '../../constants/limits';
 import { useServices } from '../../context/ServicesContext';
-import { getPartName, getPartTitle } from '../../domain/part';
+import { getPartName, getPartTitle } from '../../domain/inventory/part';
 import { useUnsortedBin } from '../../hooks/useBins';
 import { useRestock } from '../../hooks/useShopping';
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createPart, openTestServices } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, pressButton } from '../../../dev/testing/screenActions';
-import { findPartIdByProductId } from '../../database/partRepository';
+import { findPartIdByProductId } from '../../database/inventory/partRepository';
 
 const PRODUCT_URL = 'https://www.amazon.de/Jumper-Wires/dp/B01EV70C78?tag=sender-21';
 

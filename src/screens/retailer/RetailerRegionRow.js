@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getRetailerHost, RETAILER_REGIONS } from '../../domain/retailerUrls';
+import { getRetailerHost, RETAILER_REGIONS } from '../../domain/buying/retailerUrls';
 import { useRetailerRegion } from '../../hooks/useRetailer';
 import { setPreferences } from '../../stores/preferencesStore';
 import { PreferenceRow } from '../settings/PreferenceRow';

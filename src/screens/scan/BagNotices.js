@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/Text';
 import { MAX_QUANTITY } from '../../constants/limits';
-import { findQuantityProblem } from '../../domain/bagIntake';
+import { findQuantityProblem } from '../../domain/scan/bagIntake';
 import { joinDetails } from '../../domain/text';
 
 /** What the user should know or may change before a bag is added. Most bags show nothing. */

@@ -8,7 +8,7 @@ import { Stepper } from '../../components/fields/Stepper';
 import { IconTile } from '../../components/layout/IconTile';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { BinPickerSheet } from '../../components/sheets/BinPickerSheet';
-import { planBagIntake } from '../../domain/bagIntake';
+import { planBagIntake } from '../../domain/scan/bagIntake';
 import { joinDetails } from '../../domain/text';
 import { useUnsortedBin } from '../../hooks/useBins';
 import { BagNotices } from './BagNotices';

@@ -9,8 +9,8 @@ import {
   pressRadio,
   returnToForeground,
 } from '../../../dev/testing/screenActions';
-import { listBins } from '../../database/binRepository';
-import { createBinLink } from '../../domain/barcode';
+import { listBins } from '../../database/inventory/binRepository';
+import { createBinLink } from '../../domain/scan/barcode';
 
 const KNOWN_BAG = '{pm:NE555P,qty:25}';
 const NEW_BAG = 'QTY:10 MFR:DIOTEC MPN:BC547B';

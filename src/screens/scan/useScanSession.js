@@ -3,8 +3,8 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
-import { parseBarcode } from '../../domain/barcode';
-import { createCodeTracker } from '../../domain/codeTracker';
+import { parseBarcode } from '../../domain/scan/barcode';
+import { createCodeTracker } from '../../domain/scan/codeTracker';
 import { useAddBag, useFindLabeledBin, useUndoBag } from '../../hooks/useScan';
 import { ROUTES } from '../../navigation/routes';
 import { useOverlayStore } from '../../stores/overlayStore';

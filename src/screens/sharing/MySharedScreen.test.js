@@ -5,11 +5,11 @@ import { createPart } from '../../../dev/testing/inventory';
 import { createProjectWithPhotos, startConnectedServices } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { openTab, pressButton, pressRadio } from '../../../dev/testing/screenActions';
-import { getPart } from '../../database/partRepository';
-import { getProject } from '../../database/projectRepository';
-import { publishPart } from '../../services/cloudParts';
+import { getPart } from '../../database/inventory/partRepository';
+import { getProject } from '../../database/projects/projectRepository';
+import { publishPart } from '../../services/library/cloudParts';
+import { shareProject } from '../../services/library/shareProject';
 import { deleteProject } from '../../services/projects';
-import { shareProject } from '../../services/shareProject';
 
 let fakeApi;
 let services;

@@ -7,7 +7,7 @@ import { CloudProjectCover } from '../../components/cloud/CloudProjectCover';
 import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/layout/ListRow';
 import { RADII } from '../../constants/theme';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ROUTES } from '../../navigation/routes';

@@ -5,7 +5,7 @@ import { PartSubtitle } from '../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { joinDetails } from '../../domain/text';
 import { usePublishPart } from '../../hooks/useSharing';
 import { showSnackbar } from '../../stores/snackbarStore';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Photo } from '../../components/photos/Photo';
 import { Text } from '../../components/Text';
-import { getProjectPhotoPaths } from '../../domain/project';
+import { getProjectPhotoPaths } from '../../domain/projects/project';
 import { PublishSheet } from './PublishSheet';
 
 export function ShareProjectSheet({ project, onConfirm, onClose }) {

@@ -9,9 +9,9 @@ import {
 } from '../../../dev/testing/library';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, openTab, pressButton } from '../../../dev/testing/screenActions';
-import { getProject } from '../../database/projectRepository';
-import { markPublishing } from '../../database/shareRepository';
-import { shareProject } from '../../services/shareProject';
+import { getProject } from '../../database/projects/projectRepository';
+import { markPublishing } from '../../database/projects/shareRepository';
+import { shareProject } from '../../services/library/shareProject';
 
 let fakeApi;
 let services;

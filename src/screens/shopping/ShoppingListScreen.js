@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionList } from '../../components/layout/SectionList';
 import { AffiliateNotice } from '../../components/retailer/AffiliateNotice';
 import { Text } from '../../components/Text';
-import { getShoppingSection } from '../../domain/shopping';
+import { getShoppingSection } from '../../domain/buying/shopping';
 import {
   useShareShoppingList,
   useShoppingItems,

@@ -8,7 +8,7 @@ import {
   pressCheckbox,
   pressRadio,
 } from '../../../dev/testing/screenActions';
-import { saveProject } from '../../database/projectRepository';
+import { saveProject } from '../../database/projects/projectRepository';
 
 const TIMER = { brand: 'TI', partNumber: 'NE555P', description: 'Timer', stock: { B2: 5 } };
 

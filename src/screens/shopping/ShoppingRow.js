@@ -10,7 +10,7 @@ import { PartThumbnail } from '../../components/parts/PartThumbnail';
 import { FindAtRetailerButton } from '../../components/retailer/FindAtRetailerButton';
 import { Text } from '../../components/Text';
 import { RADII } from '../../constants/theme';
-import { getPartTitle } from '../../domain/part';
+import { getPartTitle } from '../../domain/inventory/part';
 import { createStylesHook } from '../../hooks/useTheme';
 import { showRestockSheet } from '../../stores/restockStore';
 

@@ -11,7 +11,7 @@ import { createZipWriter } from '../../domain/backup/zipWriter';
 import { formatLocalIsoDate } from '../../domain/dates';
 import { getPhotoFilePaths } from '../../domain/photoPath';
 import { writeCacheFile } from '../cacheFile';
-import { getOwnerId } from '../installIdentity';
+import { getOwnerId } from '../library/installIdentity';
 import { createProgressTracker } from './progress';
 
 const ZIP_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };

@@ -9,8 +9,8 @@ import {
 } from '../../../dev/testing/backup';
 import { importCsv } from '../../../dev/testing/importCsv';
 import { getBinId, getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
-import { adjustStock } from '../../database/stockOperations';
-import { getInstallId } from '../installIdentity';
+import { adjustStock } from '../../database/stock/stockOperations';
+import { getInstallId } from '../library/installIdentity';
 import { createBackup, shareBackup } from './createBackup';
 
 test('the share sheet receives one dated zip file', async () => {

@@ -1,12 +1,12 @@
 import { deleteAllRows, insertBackupRows } from '../../database/backupRepository';
-import { getSharesByProjectId } from '../../database/shareRepository';
+import { getSharesByProjectId } from '../../database/projects/shareRepository';
 import { openBackup } from '../../domain/backup/openBackup';
 import { isForeignShare, resolveShareState } from '../../domain/backup/shareState';
 import { BACKUP_TABLES } from '../../domain/backup/tables';
 import { createDamagedError } from '../../domain/backup/zipFormat';
 import { sumBy } from '../../domain/collections';
 import { DomainError } from '../../domain/DomainError';
-import { getOwnerId } from '../installIdentity';
+import { getOwnerId } from '../library/installIdentity';
 import { createProgressTracker } from './progress';
 
 // What inspecting and restoring share, so that the inspection rehearses the restore exactly.

@@ -14,14 +14,14 @@ import {
 import { listImportedParts } from '../../../dev/testing/importCsv';
 import { getStockByBinName, openTestServices } from '../../../dev/testing/inventory';
 import { readPhoto } from '../../../dev/testing/photos';
-import { listParts } from '../../database/partListRepository';
-import { getPart } from '../../database/partRepository';
-import { listProjects } from '../../database/projectListRepository';
-import { getProject } from '../../database/projectRepository';
-import { markLocal, markShared } from '../../database/shareRepository';
-import { getOwnerId } from '../installIdentity';
+import { listParts } from '../../database/inventory/partListRepository';
+import { getPart } from '../../database/inventory/partRepository';
+import { listProjects } from '../../database/projects/projectListRepository';
+import { getProject } from '../../database/projects/projectRepository';
+import { markLocal, markShared } from '../../database/projects/shareRepository';
+import { undoImport } from '../import/undoImport';
+import { getOwnerId } from '../library/installIdentity';
 import { deleteProject } from '../projects';
-import { undoImport } from '../undoImport';
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../../../dev/fixtures', name));
 

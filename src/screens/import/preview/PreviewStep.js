@@ -9,7 +9,7 @@ import { Footer } from '../../../components/layout/Footer';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Section } from '../../../components/layout/Section';
 import { summarizePlan } from '../../../domain/csv/importPlanner';
-import { getPartName } from '../../../domain/part';
+import { getPartName } from '../../../domain/inventory/part';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getErrorMessage } from '../../../i18n/errorMessage';

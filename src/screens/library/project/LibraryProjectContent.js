@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { PhotoHeaderList } from '../../../components/projects/PhotoHeaderList';
+import { ProjectLineRow } from '../../../components/projects/ProjectLineRow';
 import { ProjectSegments } from '../../../components/projects/ProjectSegments';
 import { StepView } from '../../../components/projects/StepView';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../context/ServicesContext';
-import { sortShortLinesFirst } from '../../../domain/shortfall';
+import { sortShortLinesFirst } from '../../../domain/projects/shortfall';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDownloadProject, usePhotoUrlResolver } from '../../../hooks/useLibrary';
 import { ROUTES } from '../../../navigation/routes';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { ProjectLineRow } from '../../projects/detail/ProjectLineRow';
 import { RecordMenu } from '../RecordMenu';
 import { DownloadFooter } from './DownloadFooter';
 import { LibraryProjectSummary } from './LibraryProjectSummary';

@@ -5,7 +5,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { ProjectDescription } from '../../../components/projects/ProjectDescription';
 import { ReadinessBadge, ReadinessBar } from '../../../components/projects/Readiness';
 import { Text } from '../../../components/Text';
-import { calculateReadiness } from '../../../domain/shortfall';
+import { calculateReadiness } from '../../../domain/projects/shortfall';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { describeCoverage } from '../describeCoverage';
 

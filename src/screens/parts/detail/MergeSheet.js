@@ -5,7 +5,7 @@ import { RowCard } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { getPartName } from '../../../domain/part';
+import { getPartName } from '../../../domain/inventory/part';
 import { useMergeParts } from '../../../hooks/useParts';
 import { showSnackbar } from '../../../stores/snackbarStore';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AffiliateNotice } from '../../../components/retailer/AffiliateNotice';
 import { ListingCard } from '../../../components/retailer/ListingCard';
-import { getListing } from '../../../domain/retailerUrls';
-import { createPartPurchase } from '../../../domain/shopping';
+import { getListing } from '../../../domain/buying/retailerUrls';
+import { createPartPurchase } from '../../../domain/buying/shopping';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useRetailerVisit } from '../../../hooks/useRetailer';
 import { ActionTile } from './ActionTile';

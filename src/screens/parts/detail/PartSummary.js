@@ -5,7 +5,7 @@ import { PartSubtitle } from '../../../components/parts/PartSubtitle';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { PhotoButton } from '../../../components/photos/PhotoButton';
 import { Text } from '../../../components/Text';
-import { getPartTitle } from '../../../domain/part';
+import { getPartTitle } from '../../../domain/inventory/part';
 import { joinDetails } from '../../../domain/text';
 
 const THUMBNAIL_SIZE = 84;

@@ -10,7 +10,7 @@ import { RowCard } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Text } from '../../../components/Text';
 import { sumBy } from '../../../domain/collections';
-import { getStockLevel } from '../../../domain/part';
+import { getStockLevel } from '../../../domain/inventory/part';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { AddToBinSheet } from './AddToBinSheet';
 import { MoveStockSheet } from './MoveStockSheet';

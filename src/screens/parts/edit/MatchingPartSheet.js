@@ -6,7 +6,7 @@ import { RowCard } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { getPartTitle } from '../../../domain/part';
+import { getPartTitle } from '../../../domain/inventory/part';
 import { joinDetails } from '../../../domain/text';
 
 export function MatchingPartSheet({ part, isSaving, onOpen, onSaveAnyway, onClose }) {

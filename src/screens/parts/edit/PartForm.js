@@ -9,9 +9,10 @@ import { StepperField } from '../../../components/fields/StepperField';
 import { FormTextField } from '../../../components/fields/TextField';
 import { Footer } from '../../../components/layout/Footer';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { PhotoField } from '../../../components/photos/PhotoField';
 import { LeaveGuard } from '../../../components/sheets/LeaveGuard';
 import { useServices } from '../../../context/ServicesContext';
-import { partSchema } from '../../../domain/part';
+import { partSchema } from '../../../domain/inventory/part';
 import { useSavePart } from '../../../hooks/useParts';
 import { usePhotoDrafts } from '../../../hooks/usePhotoDrafts';
 import { ROUTES } from '../../../navigation/routes';
@@ -19,7 +20,6 @@ import { ListingField } from '../../retailer/ListingField';
 import { CategoryField } from './CategoryField';
 import { IdentityFields } from './IdentityFields';
 import { MatchingPartSheet } from './MatchingPartSheet';
-import { PhotoField } from '../../../components/photos/PhotoField';
 import { StockFields } from './StockFields';
 
 export function PartForm({ initialValues }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
-import { PART_SORT_FIELDS } from '../../../domain/part';
+import { PART_SORT_FIELDS } from '../../../domain/inventory/part';
 import { setPreferences, usePreferences } from '../../../stores/preferencesStore';
 
 export function SortSheet({ onClose }) {

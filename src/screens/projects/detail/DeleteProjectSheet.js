@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/feedback/Banner';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { getProjectPhotoPaths } from '../../../domain/project';
+import { getProjectPhotoPaths } from '../../../domain/projects/project';
 import { joinDetails } from '../../../domain/text';
 import { useDeleteProject } from '../../../hooks/useProjects';
 import { showSnackbar } from '../../../stores/snackbarStore';

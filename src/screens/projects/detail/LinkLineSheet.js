@@ -6,9 +6,9 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { PartThumbnail } from '../../../components/parts/PartThumbnail';
 import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { getMatchedParts } from '../../../domain/matching';
-import { getPartTitle } from '../../../domain/part';
-import { createLinePurchase } from '../../../domain/shopping';
+import { createLinePurchase } from '../../../domain/buying/shopping';
+import { getMatchedParts } from '../../../domain/inventory/matching';
+import { getPartTitle } from '../../../domain/inventory/part';
 import { joinDetails } from '../../../domain/text';
 import { showRestockSheet } from '../../../stores/restockStore';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProjectDescription } from '../../../components/projects/ProjectDescription';
 import { ReadinessBadge, ReadinessBar } from '../../../components/projects/Readiness';
 import { Text } from '../../../components/Text';
-import { calculateReadiness } from '../../../domain/shortfall';
+import { calculateReadiness } from '../../../domain/projects/shortfall';
 
 export function ProjectSummary({ project }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../context/ServicesContext';
-import { getPartTitle } from '../../../domain/part';
+import { getPartTitle } from '../../../domain/inventory/part';
 import { useLineUndoSnackbar, useLinkLinesToParts } from '../../../hooks/useProjects';
 
 /** Returns `linkLines(links)`, where each link is `{ line, part }`. */

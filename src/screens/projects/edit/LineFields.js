@@ -10,8 +10,12 @@ import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet';
 import { Text } from '../../../components/Text';
 import { MAX_PROJECT_LINE_COUNT } from '../../../constants/limits';
 import { useServices } from '../../../context/ServicesContext';
-import { getPartTitle } from '../../../domain/part';
-import { createFreeTextLine, createPartLine, mergeProjectLines } from '../../../domain/project';
+import { getPartTitle } from '../../../domain/inventory/part';
+import {
+  createFreeTextLine,
+  createPartLine,
+  mergeProjectLines,
+} from '../../../domain/projects/project';
 import { useShowError } from '../../../hooks/useShowError';
 import { AddItemButton } from './AddItemButton';
 import { LineSheet } from './LineSheet';

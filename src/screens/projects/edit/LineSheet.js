@@ -6,8 +6,8 @@ import { Banner } from '../../../components/feedback/Banner';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { StepperField } from '../../../components/fields/StepperField';
 import { FormTextField } from '../../../components/fields/TextField';
-import { getPartSubtitle, getPartTitle } from '../../../domain/part';
-import { projectLineSchema } from '../../../domain/project';
+import { getPartSubtitle, getPartTitle } from '../../../domain/inventory/part';
+import { projectLineSchema } from '../../../domain/projects/project';
 import { ItemFormSheet } from './ItemFormSheet';
 
 /**

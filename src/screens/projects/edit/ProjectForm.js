@@ -11,7 +11,7 @@ import { Footer } from '../../../components/layout/Footer';
 import { LeaveGuard } from '../../../components/sheets/LeaveGuard';
 import { GUTTER } from '../../../constants/theme';
 import { useServices } from '../../../context/ServicesContext';
-import { getProjectPhotoPaths, projectSchema } from '../../../domain/project';
+import { getProjectPhotoPaths, projectSchema } from '../../../domain/projects/project';
 import { usePhotoDrafts } from '../../../hooks/usePhotoDrafts';
 import { useSaveProject } from '../../../hooks/useProjects';
 import { ROUTES } from '../../../navigation/routes';

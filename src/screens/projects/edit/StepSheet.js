@@ -3,8 +3,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../../components/fields/TextField';
-import { stepSchema } from '../../../domain/project';
 import { PhotoField } from '../../../components/photos/PhotoField';
+import { stepSchema } from '../../../domain/projects/project';
 import { ItemFormSheet } from './ItemFormSheet';
 
 export function StepSheet({ step, number, photoDrafts, onSubmit, onClose }) {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ChoiceRow } from '../../components/controls/ChoiceRow';
 import { Banner } from '../../components/feedback/Banner';
 import { TextField } from '../../components/fields/TextField';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useCreateReport } from '../../hooks/useLibrary';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { showSnackbar } from '../../stores/snackbarStore';
@@ -32,11 +32,12 @@ export function ReportSheet({ targetType, cloudId, onClose }) {
   }
 
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t(`library.report.${targetType}`)}
       message={t('library.report.message')}
       confirmLabel={t('library.report.send')}
       isConfirmDisabled={reason === null}
+      isDirty={note.trim() !== ''}
       isLoading={report.isPending}
       onConfirm={sendReport}
       onClose={onClose}
@@ -65,6 +66,6 @@ export function ReportSheet({ targetType, cloudId, onClose }) {
         maxLength={MAX_NOTE_LENGTH}
         returnKeyType="done"
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

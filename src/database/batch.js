@@ -6,6 +6,9 @@ export const BATCH_SIZE = 500;
 /** SQL for `column IN ${JSON_LIST}`, whose one parameter is a JSON array. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+// `json_each` renders its `value` as text at every use, and each `->>` would parse that again.
+const WITH_ITEMS = 'WITH item AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+
 /**
  * Inserts many rows with one statement per batch, which is far faster than one per row.
  *
@@ -21,7 +24,8 @@ export async function insertRows(database, table, items, createRow, conflictClau
     const values = columns.map((_, index) => `value ->> ${index}`);
     // SQLite needs a WHERE clause to tell ON CONFLICT from a join constraint.
     await database.run(
-      `INSERT INTO ${table} (${columns}) SELECT ${values} FROM json_each(?) WHERE true ${conflictClause}`,
+      `${WITH_ITEMS}
+       INSERT INTO ${table} (${columns}) SELECT ${values} FROM item WHERE true ${conflictClause}`,
       [JSON.stringify(rows.map(Object.values))],
     );
   }
@@ -35,8 +39,8 @@ export async function updateRows(database, table, items, createRow) {
       .filter((column) => column !== 'id')
       .map((column) => `${column} = item.value ->> '${column}'`);
     await database.run(
-      `UPDATE ${table} SET ${assignments} FROM json_each(?) AS item
-       WHERE ${table}.id = item.value ->> 'id'`,
+      `${WITH_ITEMS}
+       UPDATE ${table} SET ${assignments} FROM item WHERE ${table}.id = item.value ->> 'id'`,
       [JSON.stringify(rows)],
     );
   }

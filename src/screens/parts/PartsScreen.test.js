@@ -3,11 +3,13 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   createPart,
   getBinId,
+  getCategoryId,
   getStockByBinName,
   openTestServices,
 } from '../../../dev/testing/inventory';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { findButton, pressButton, pressRadio } from '../../../dev/testing/screenActions';
+import { deleteCategory } from '../../database/inventory/categoryRepository';
 
 let services;
 let timerPartId;
@@ -98,4 +100,13 @@ test('deleting the category of the active chip shows all parts again', async () 
   await pressButton('Back');
 
   expect(await findButton(/^BC547B/)).toBeOnTheScreen();
+});
+
+test('an inventory with nothing to filter by has no row of chips', async () => {
+  await deleteCategory(services.database, await getCategoryId(services.database, 'ICs'));
+
+  await renderApp({ services });
+
+  await findButton(/^NE555P/);
+  expect(screen.queryByLabelText('Filter')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useCategory } from '../../../hooks/useCategories';
-import { usePartFacets } from '../../../hooks/usePartList';
+import { useInventoryCounts, usePartFacets } from '../../../hooks/usePartList';
 
 const NO_FACETS = { lowStockCount: 0, categories: [] };
 
@@ -13,11 +13,15 @@ const NO_FACETS = { lowStockCount: 0, categories: [] };
 export function FilterChips({ searchText, isListLoaded, value, onChange }) {
   const { data: facets = NO_FACETS } = usePartFacets(searchText, { enabled: isListLoaded });
   const { data: selectedCategory } = useCategory(value.categoryId ?? null);
+  const { data: counts } = useInventoryCounts();
   const isCategoryDeleted = Boolean(value.categoryId) && selectedCategory === null;
 
   useEffect(() => {
     if (isCategoryDeleted) onChange({});
   }, [isCategoryDeleted, onChange]);
+
+  // Such as after a first order is imported: the row would stay an empty gap.
+  if (counts?.categoryCount === 0 && facets.lowStockCount === 0 && !value.isLowStock) return null;
 
   return (
     <ChipList
